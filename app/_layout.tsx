@@ -1,0 +1,30 @@
+import '../src/shared/design/base.css';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { usePalette } from '../src/shared/design/usePalette';
+import { useTypefaces } from '../src/shared/design/useTypefaces';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function Root(): ReactElement | null {
+  const palette = usePalette();
+  if (!useTypefaces()) return null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor: palette.page },
+          ...(route.name !== 'index' && {
+            presentation: 'formSheet',
+            sheetGrabberVisible: true,
+            sheetCornerRadius: 32,
+          }),
+        })}
+      />
+    </GestureHandlerRootView>
+  );
+}

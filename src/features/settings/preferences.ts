@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+const place = {
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+};
+
+const reach = z.enum(['overhead', 'near', 'normal', 'far']);
+const obstruction = z.enum(['open', 'partly', 'blocked']);
+
+const manualLocation = z.object({
+  ...place,
+  /** Metres above sea level; null takes the estimate for the place. */
+  altM: z.number().nullable().catch(null),
+});
+
+const myView = z.object({
+  ...place,
+  /** One for each direction, clockwise from north. */
+  sectors: z.array(obstruction).length(8),
+});
+
+/** Each field falls back alone, so one damaged value costs no other. */
+export const preferencesSchema = z.object({
+  reach: reach.catch('normal'),
+  orientation: z.enum(['north', 'heading']).catch('north'),
+  scopeCentre: z.enum(['aircraft', 'observer']).catch('aircraft'),
+  units: z.enum(['imperial', 'metric']).catch('imperial'),
+  speech: z.boolean().catch(false),
+  speechRate: z.number().min(0.3).max(0.7).catch(0.5),
+  notableAlerts: z.boolean().catch(true),
+  alwaysOn: z.boolean().catch(false),
+  manualLocation: manualLocation.nullable().catch(null),
+  myView: myView.nullable().catch(null),
+});
+
+export type Preferences = Readonly<z.infer<typeof preferencesSchema>>;
+export type Reach = z.infer<typeof reach>;
+export type Obstruction = z.infer<typeof obstruction>;
+export type ManualLocation = Readonly<z.infer<typeof manualLocation>>;
+export type MyView = Readonly<z.infer<typeof myView>>;

@@ -1,0 +1,7 @@
+import { storedRecord } from '../../shared/storage/storedRecord';
+import { type Preferences, preferencesSchema } from './preferences';
+
+export const usePreferences = storedRecord<Preferences>(
+  'settings',
+  preferencesSchema,
+);

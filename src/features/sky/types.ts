@@ -1,0 +1,29 @@
+import type { TrafficAnswer } from '../../shared/api/aircraft';
+import type { FeedFault, FeedHealth, Traffic } from '../traffic/types';
+import type { Sighting, Viewpoint } from '../visibility/types';
+
+export type SkyEvent =
+  | { readonly kind: 'tick' }
+  | { readonly kind: 'answer'; readonly answer: TrafficAnswer }
+  | { readonly kind: 'fault'; readonly fault: FeedFault }
+  /** Forget all traffic: the source has changed. */
+  | { readonly kind: 'restart' }
+  | { readonly kind: 'viewpoint'; readonly viewpoint: Viewpoint }
+  | { readonly kind: 'swipe'; readonly toward: 'farther' | 'nearer' }
+  | { readonly kind: 'pick'; readonly icao24: string }
+  | { readonly kind: 'automatic' }
+  | { readonly kind: 'touch' }
+  | { readonly kind: 'sheet'; readonly isOpen: boolean };
+
+export interface SkyState {
+  /** Sky time of the last step. */
+  readonly skyMs: number;
+  readonly viewpoint: Viewpoint | null;
+  readonly traffic: Traffic;
+  readonly health: FeedHealth;
+  /** Every track, in view or not. */
+  readonly sightings: readonly Sighting[];
+  /** Those in view, nearest first. */
+  readonly inView: readonly Sighting[];
+  readonly focused: Sighting | null;
+}

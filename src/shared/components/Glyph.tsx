@@ -1,0 +1,46 @@
+import { type AndroidSymbol, type SFSymbol, SymbolView } from 'expo-symbols';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Hue } from '../design/tokens';
+import { usePalette } from '../design/usePalette';
+
+const SYMBOLS = {
+  alert: ['exclamationmark.triangle.fill', 'warning'],
+  arrow: ['arrow.up', 'arrow_upward'],
+  check: ['checkmark', 'check'],
+  close: ['xmark', 'close'],
+  link: ['arrow.up.right', 'arrow_outward'],
+  location: ['location.fill', 'near_me'],
+  lock: ['lock.fill', 'lock'],
+  next: ['chevron.right', 'chevron_right'],
+  offline: ['wifi.slash', 'wifi_off'],
+  previous: ['chevron.left', 'chevron_left'],
+  settings: ['slider.horizontal.3', 'tune'],
+  sound: ['speaker.wave.2.fill', 'volume_up'],
+  sun: ['sun.max.fill', 'light_mode'],
+} satisfies Record<string, [SFSymbol, AndroidSymbol]>;
+
+export type GlyphName = keyof typeof SYMBOLS;
+
+interface GlyphProps {
+  readonly name: GlyphName;
+  readonly hue?: Hue;
+  readonly sizePt?: number;
+}
+
+export function Glyph({
+  name,
+  hue = 'print',
+  sizePt = 18,
+}: GlyphProps): ReactElement {
+  const [ios, material] = SYMBOLS[name];
+  return (
+    <View aria-hidden>
+      <SymbolView
+        name={{ ios, android: material, web: material }}
+        size={sizePt}
+        tintColor={usePalette()[hue]}
+      />
+    </View>
+  );
+}

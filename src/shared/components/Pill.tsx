@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Glyph, type GlyphName } from './Glyph';
+import { Press } from './Press';
+import { Words } from './Words';
+
+const LOOKS = {
+  lead: ['bg-beacon', 'on-beacon'],
+  quiet: ['bg-well', 'print'],
+  hero: ['bg-hero-well', 'hero-print'],
+  amber: ['bg-amber', 'on-amber'],
+} as const;
+
+const SIZES = {
+  small: ['min-h-[34px] px-3.5 py-1', 'control'],
+  large: ['min-h-[54px] px-6 py-3', 'strong'],
+} as const;
+
+interface PillProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly look?: keyof typeof LOOKS;
+  readonly size?: keyof typeof SIZES;
+  readonly glyph?: GlyphName;
+  /** Shows the glyph alone; the label is then for screen readers. */
+  readonly isGlyphOnly?: boolean;
+  readonly isDisabled?: boolean;
+  readonly testID?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  look = 'quiet',
+  size = 'small',
+  glyph,
+  isGlyphOnly = false,
+  isDisabled = false,
+  testID,
+}: PillProps): ReactElement {
+  const [fill, hue] = LOOKS[look];
+  const [box, wordsSize] = SIZES[size];
+  const shape = isGlyphOnly ? 'h-[34px] w-[34px] self-center' : box;
+  return (
+    <Press
+      aria-label={label}
+      className={isDisabled ? 'shrink opacity-40' : 'shrink'}
+      disabled={isDisabled}
+      onPress={onPress}
+      testID={testID}
+    >
+      <View
+        className={`flex-row items-center justify-center gap-1.5 rounded-full ${fill} ${shape}`}
+      >
+        {glyph && <Glyph name={glyph} hue={hue} />}
+        {!isGlyphOnly && (
+          <Words size={wordsSize} hue={hue} className="shrink">
+            {label}
+          </Words>
+        )}
+      </View>
+    </Press>
+  );
+}

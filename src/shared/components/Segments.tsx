@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { feel } from '../design/feel';
+import { Press } from './Press';
+import { Words } from './Words';
+
+interface SegmentsProps<Value extends string> {
+  readonly label: string;
+  /** The wording of each value, in the order shown. */
+  readonly options: Readonly<Record<Value, string>>;
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-[22px] bg-well px-1"
+    >
+      {(Object.keys(options) as Value[]).map((option) => (
+        <Press
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          className="grow"
+          onPress={() => {
+            feel('choice');
+            onChange(option);
+          }}
+        >
+          <View
+            className={`items-center rounded-full px-2 py-2 ${option === value ? 'bg-print' : 'bg-well'}`}
+          >
+            <Words size="control" hue={option === value ? 'page' : 'pencil'}>
+              {options[option]}
+            </Words>
+          </View>
+        </Press>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Frost } from './Frost';
+import { Pill } from './Pill';
+import { Words } from './Words';
+
+interface SheetProps {
+  readonly title: string;
+  readonly children: ReactNode;
+}
+
+/** A sheet opened from a link has nothing behind it to go back to. */
+export function closeSheet(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Sheet({ title, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      className="flex-1 bg-page"
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      nestedScrollEnabled
+      stickyHeaderIndices={[0]}
+    >
+      <View>
+        <Frost />
+        <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center pt-5 pr-4 pb-2 pl-9">
+          <Words role="heading" size="title" className="flex-1">
+            {title}
+          </Words>
+          <Pill
+            label="Close"
+            glyph="close"
+            isGlyphOnly
+            onPress={closeSheet}
+            testID="sheet-close"
+          />
+        </View>
+      </View>
+      <View
+        className="w-full max-w-[640px] gap-5 self-center px-4 pt-2"
+        style={{ paddingBottom: insets.bottom + 24 }}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

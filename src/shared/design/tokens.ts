@@ -1,0 +1,68 @@
+const LIGHT = {
+  page: '#F8F2E8',
+  panel: '#FFFFFF',
+  well: '#EDE5D6',
+  hairline: '#E4DBC9',
+  print: '#2B221A',
+  pencil: '#6B5F52',
+  beacon: '#EA7A3A',
+  'beacon-print': '#A6460E',
+  'on-beacon': '#21160C',
+  hero: '#2B221A',
+  'hero-well': '#43382D',
+  'hero-print': '#F8F2E8',
+  'hero-pencil': '#C4B7A7',
+  'hero-beacon': '#F0935C',
+  amber: '#FFC400',
+  'amber-print': '#7D5F00',
+  'on-amber': '#21160C',
+  military: '#1C5FB0',
+  special: '#7440B8',
+  'on-tag': '#FFFFFF',
+  stale: '#8F8B86',
+  fault: '#B3261E',
+};
+
+export type Hue = keyof typeof LIGHT;
+export type Palette = Readonly<Record<Hue, string>>;
+
+const DARK: Palette = {
+  page: '#1A1510',
+  panel: '#25201A',
+  well: '#100D08',
+  hairline: '#352E26',
+  print: '#F5EEDF',
+  pencil: '#A69686',
+  beacon: '#F0935C',
+  'beacon-print': '#F0935C',
+  'on-beacon': '#21160C',
+  hero: '#2F2820',
+  'hero-well': '#1F1A14',
+  'hero-print': '#F5EEDF',
+  'hero-pencil': '#B8AA9A',
+  'hero-beacon': '#F0935C',
+  amber: '#FFC400',
+  'amber-print': '#FFC400',
+  'on-amber': '#21160C',
+  military: '#7DB5F5',
+  special: '#C3A1F5',
+  'on-tag': '#1A1510',
+  stale: '#77736E',
+  fault: '#F2958C',
+};
+
+export const PALETTES: Readonly<Record<'light' | 'dark', Palette>> = {
+  light: LIGHT,
+  dark: DARK,
+};
+
+/** Android picks a weight by family name alone, so each has its own. */
+export const TYPEFACES = {
+  plain: 'Inter_400Regular',
+  firm: 'Inter_600SemiBold',
+  heavy: 'Inter_900Black',
+} as const;
+
+export const PRESS_MS = 140;
+export const PRESS_SCALE = 0.97;
+export const GLIDE_MS = 600;
