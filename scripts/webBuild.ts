@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { exportApp } from './expo';
+
+export const WEB_FOLDER = 'dist/web';
+
+const STAMP = 'dist/web.stamp';
+const SOURCE_FOLDERS = ['app', 'src'];
+const CONFIG_FILES = [
+  'app.json',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+  'tailwind.config.ts',
+];
+
+function fingerprint(): string {
+  const sources = SOURCE_FOLDERS.flatMap((folder) =>
+    readdirSync(folder, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile() && !entry.name.includes('.test.'))
+      .map((entry) => join(entry.parentPath, entry.name)),
+  );
+  const hash = createHash('sha256');
+  for (const file of [...CONFIG_FILES, ...sources.sort()]) {
+    hash.update(file).update(readFileSync(file));
+  }
+  for (const [name, value] of Object.entries(process.env)) {
+    if (name.startsWith('EXPO_PUBLIC_')) hash.update(`${name}=${value}`);
+  }
+  return hash.digest('hex');
+}
+
+/** Builds the web app, unless the build on disk came from the same sources. */
+export function ensureWebBuild(): void {
+  const wanted = fingerprint();
+  const isBuilt = existsSync(STAMP) && existsSync(WEB_FOLDER);
+  if (isBuilt && readFileSync(STAMP, 'utf8') === wanted) return;
+  console.error('Building the web app…');
+  exportApp('web', WEB_FOLDER);
+  writeFileSync(STAMP, wanted);
+}
