@@ -1,0 +1,1 @@
+export { realActivity as activity } from './real';

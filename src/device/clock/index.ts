@@ -1,0 +1,1 @@
+export { realClock as clock } from './real';

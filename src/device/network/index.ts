@@ -1,0 +1,1 @@
+export { realNetwork as network } from './real';
