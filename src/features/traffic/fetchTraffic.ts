@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { aircraftSchema, TRAFFIC_HEADERS } from '../../shared/api/aircraft';
+import { backend } from '../../shared/api/backend';
+import type { PollResult } from './poller';
+import type { QueryArea } from './queryArea';
+
+const timeHeader = z.string().transform(Number).pipe(z.number());
+
+const answered = z.object({
+  data: z.array(aircraftSchema),
+  headers: z.object({
+    [TRAFFIC_HEADERS.serverNowMs]: timeHeader,
+    [TRAFFIC_HEADERS.feedAtMs]: timeHeader,
+    [TRAFFIC_HEADERS.demo]: z.string().optional(),
+  }),
+});
+
+/** Our own 503, as opposed to a proxy's for a backend that is down. */
+const feedDown = z.object({
+  response: z.object({
+    status: z.literal(503),
+    data: z.object({ error: z.string() }),
+  }),
+});
+
+export async function fetchTraffic(
+  area: QueryArea,
+  signal: AbortSignal,
+): Promise<PollResult> {
+  try {
+    const { data, headers } = answered.parse(
+      await backend.get('/aircraft', { params: area, signal }),
+    );
+    return {
+      kind: 'answer',
+      answer: {
+        aircraft: data,
+        serverNowMs: headers[TRAFFIC_HEADERS.serverNowMs],
+        feedAtMs: headers[TRAFFIC_HEADERS.feedAtMs],
+        isDemo: headers[TRAFFIC_HEADERS.demo] !== undefined,
+      },
+    };
+  } catch (error) {
+    const isFeed = feedDown.safeParse(error).success;
+    return { kind: 'fault', fault: isFeed ? 'feed' : 'connection' };
+  }
+}
