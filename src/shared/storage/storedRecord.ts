@@ -1,21 +1,71 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { openEnvelope, saveEnvelope } from './envelope';
+import { type StorageFault, useStorageFaults } from './useStorageFaults';
 
-const FORMAT_VERSION = 1;
+type StoredRecord<Shape> = UseBoundStore<StoreApi<Shape>> & {
+  /** Resolves once the first read has ended, well or badly. */
+  readonly opened: Promise<void>;
+  readonly reset: () => void;
+};
+
+function changedFields(before: object, after: object): object {
+  const old = new Map(Object.entries(before));
+  return Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => value !== old.get(name)),
+  );
+}
 
 /** A store kept on the device. Every field of `schema` needs a fallback. */
 export function storedRecord<Shape extends object>(
   key: string,
   schema: z.ZodType<Shape>,
-) {
-  return create<Shape>()(
-    persist(() => schema.parse({}), {
-      name: key,
-      version: FORMAT_VERSION,
-      storage: createJSONStorage(() => AsyncStorage),
-      merge: (stored) => schema.parse(stored ?? {}),
-    }),
-  );
+): StoredRecord<Shape> {
+  const store = create<Shape>(() => schema.parse({}));
+  let unsaved: object | null = null;
+  let loaded: Shape | null = null;
+  let turn = Promise.resolve();
+
+  // Every save reads first, so a failed read never leads to an overwrite.
+  async function sync(): Promise<StorageFault['kind'] | null> {
+    const found = await openEnvelope(key).catch(() => null);
+    if (!found) return unsaved ? 'write' : 'read';
+    if (!loaded) {
+      loaded = schema.parse({ ...found.envelope.state, ...unsaved });
+      store.setState(loaded, true);
+    }
+    const changes = unsaved;
+    try {
+      if (changes) await saveEnvelope(key, found.envelope, changes);
+    } catch {
+      return 'write';
+    }
+    if (unsaved === changes) unsaved = null;
+    return found.wasDamaged ? 'damaged' : null;
+  }
+
+  function queueSync(): Promise<void> {
+    turn = turn.then(sync).then((kind) => {
+      useStorageFaults.setState({ [key]: kind && { kind, retry: queueSync } });
+    });
+    return turn;
+  }
+
+  function save(changes: object): void {
+    if (Object.keys(changes).length === 0) return;
+    unsaved = { ...unsaved, ...changes };
+    void queueSync();
+  }
+
+  store.subscribe((state, before) => {
+    if (state !== loaded) save(changedFields(before, state));
+  });
+
+  return Object.assign(store, {
+    opened: queueSync(),
+    reset: () => {
+      store.setState(schema.parse({}), true);
+      save(store.getState());
+    },
+  });
 }

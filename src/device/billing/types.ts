@@ -1,0 +1,35 @@
+import type { Unwatch } from '../types';
+
+export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
+
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+export interface Offer {
+  readonly id: ProductId;
+  /** As the store formats it, in the user's currency. */
+  readonly price: string;
+  /** Null when there is no trial, or this user has had it. */
+  readonly trialDays: number | null;
+}
+
+export interface Ownership {
+  readonly product: ProductId;
+  /** Null for lifetime, and always on Google Play. */
+  readonly expiresAtMs: number | null;
+  readonly inTrial: boolean;
+}
+
+export type BuyOutcome =
+  'purchased' | 'pending' | 'cancelled' | 'offline' | 'failed';
+
+/** All but `buy` reject when the store cannot be reached. */
+export interface Billing {
+  readonly isSandbox: boolean;
+  readonly termsUrl: string;
+  getProducts(): Promise<readonly Offer[]>;
+  buy(id: ProductId): Promise<BuyOutcome>;
+  restore(): Promise<Ownership | null>;
+  currentEntitlement(): Promise<Ownership | null>;
+  /** Renewals, refunds, and pending purchases that complete later. */
+  onChange(listener: () => void): Unwatch;
+}

@@ -1,0 +1,70 @@
+import { beforeEach, expect, test, vi } from 'vitest';
+import format1 from './fixtures/format-1.json';
+
+vi.mock(
+  '@react-native-async-storage/async-storage',
+  () => import('../../../shared/storage/testing/fakeDisk'),
+);
+
+async function launch(files) {
+  const { default: disk } = await import(
+    '@react-native-async-storage/async-storage'
+  );
+  disk.wipe();
+  for (const [key, envelope] of Object.entries(files)) {
+    disk.files.set(key, JSON.stringify(envelope));
+  }
+  const records = {
+    settings: (await import('../../settings/usePreferences')).usePreferences,
+    entitlement: (await import('../../pro/useEntitlement')).useEntitlement,
+    freebies: (await import('../../pro/useFreebies')).useFreebies,
+    alerts: (await import('../../alerts/useAlertRecords')).useAlertRecords,
+  };
+  await Promise.all(Object.values(records).map((record) => record.opened));
+  return (key) => records[key].getState();
+}
+
+beforeEach(() => vi.resetModules());
+
+test('everything stored in format 1 opens whole', async () => {
+  const stateOf = await launch(format1);
+  for (const [key, { state }] of Object.entries(format1)) {
+    expect(stateOf(key)).toMatchObject(state);
+  }
+});
+
+test('a first launch has the defaults', async () => {
+  const stateOf = await launch({});
+  expect(stateOf('settings')).toMatchObject({
+    reach: 'normal',
+    orientation: 'north',
+    units: 'imperial',
+    speech: false,
+    speechRate: 0.5,
+    notableAlerts: true,
+    alwaysOn: false,
+    manualLocation: null,
+  });
+  expect(stateOf('entitlement').pro).toBe(false);
+  expect(Object.values(stateOf('freebies'))).toEqual([false, false]);
+});
+
+test('each field of each record falls back alone', async () => {
+  for (const [key, { state }] of Object.entries(format1)) {
+    for (const field of Object.keys(state)) {
+      vi.resetModules();
+      const damaged = { version: 1, state: { ...state, [field]: 'junk' } };
+      const stateOf = await launch({ [key]: damaged });
+      const { [field]: _lost, ...rest } = state;
+      expect(stateOf(key)).toMatchObject(rest);
+      expect(stateOf(key)[field]).not.toBe('junk');
+    }
+  }
+});
+
+test('one damaged alert record costs no other', async () => {
+  const { records } = format1.alerts.state;
+  const state = { records: [7, ...records, { icao24: 'a', firedAt: 'x' }] };
+  const stateOf = await launch({ alerts: { version: 1, state } });
+  expect(stateOf('alerts').records).toEqual(records);
+});

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.looseObject({
+  version: z.int().catch(FORMAT_VERSION),
+  state: z.record(z.string(), z.unknown()),
+});
+
+type Envelope = z.infer<typeof envelopeSchema>;
+
+export interface Opened {
+  readonly envelope: Envelope;
+  readonly wasDamaged: boolean;
+}
+
+const EMPTY: Envelope = { version: FORMAT_VERSION, state: {} };
+
+function decode(text: string): Envelope | null {
+  try {
+    return envelopeSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+/** Text that is no envelope is copied aside, since the next save replaces it. */
+export async function openEnvelope(key: string): Promise<Opened> {
+  const text = await AsyncStorage.getItem(key);
+  const envelope = text === null ? EMPTY : decode(text);
+  if (envelope) return { envelope, wasDamaged: false };
+  await AsyncStorage.setItem(`${key}.damaged`, text ?? '');
+  await AsyncStorage.removeItem(key);
+  return { envelope: EMPTY, wasDamaged: true };
+}
+
+/** Only `changes` are replaced, so what a newer release wrote survives. */
+export function saveEnvelope(
+  key: string,
+  envelope: Envelope,
+  changes: object,
+): Promise<void> {
+  const state = { ...envelope.state, ...changes };
+  return AsyncStorage.setItem(key, JSON.stringify({ ...envelope, state }));
+}
