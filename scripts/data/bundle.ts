@@ -1,0 +1,27 @@
+import { buildAircraftTypes } from './aircraftTypes';
+import { buildAirlines } from './airlines';
+import { buildAirports } from './airports';
+import { buildGeoid } from './geoid';
+import { buildMilitaryBlocks, buildOperatorRules } from './notable';
+
+export const DATA_FOLDER = 'src/shared/data';
+
+/** A row a line, so that a change reads well in a diff; numbers stay packed. */
+export function toJson(data: unknown): string {
+  const json = JSON.stringify(data, null, 1)
+    .replace(/\n +/g, '\n')
+    .replace(/\n(-?\d)/g, '$1');
+  return `${json}\n`;
+}
+
+/** The text of each committed file, by its path. */
+export function buildBundle(): [path: string, text: string][] {
+  return Object.entries({
+    aircraftTypes: buildAircraftTypes(),
+    airlines: buildAirlines(),
+    airports: buildAirports(),
+    geoid: buildGeoid(),
+    militaryBlocks: buildMilitaryBlocks(),
+    operatorRules: buildOperatorRules(),
+  }).map(([name, data]) => [`${DATA_FOLDER}/${name}.json`, toJson(data)]);
+}

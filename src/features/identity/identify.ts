@@ -1,0 +1,95 @@
+import {
+  type Aircraft,
+  MILITARY_FLAG,
+  SPECIAL_FLAG,
+} from '../../shared/api/aircraft';
+import { shapeOf, typeByCode } from './aircraftTypes';
+import { airlineByIcao } from './airlines';
+import { cleanCallsign, compact, normaliseAirlineCallsign } from './callsign';
+import { isMilitaryAddress } from './military';
+import { operatorOf } from './operators';
+import type { Identity } from './types';
+
+type Broadcast = Pick<
+  Aircraft,
+  'icao24' | 'callsign' | 'registration' | 'typeCode' | 'category' | 'dbFlags'
+>;
+
+type Naming = Pick<
+  Identity,
+  'title' | 'label' | 'airline' | 'flightNumber' | 'routeCallsign'
+>;
+
+function nameFlight(callsign: string): Naming | null {
+  const routeCallsign = normaliseAirlineCallsign(callsign);
+  const airline = routeCallsign && airlineByIcao(routeCallsign.slice(0, 3));
+  if (!airline) return null;
+  const flightNumber = routeCallsign.slice(3);
+  // A number with letters is for controllers, and is on nobody's ticket.
+  const isOnTicket = airline.iata !== null && /^\d+$/.test(flightNumber);
+  const title = isOnTicket ? `${airline.iata} ${flightNumber}` : callsign;
+  return { title, label: callsign, airline, flightNumber, routeCallsign };
+}
+
+function nameOnly(title: string): Naming {
+  return {
+    title,
+    label: title,
+    airline: null,
+    flightNumber: null,
+    routeCallsign: null,
+  };
+}
+
+function workOut(aircraft: Broadcast): Identity {
+  const { icao24, typeCode, category, dbFlags } = aircraft;
+  const callsign = cleanCallsign(aircraft.callsign);
+  const painted = aircraft.registration?.trim() || null;
+  const registration = painted && compact(painted);
+  const naming =
+    callsign && callsign !== registration
+      ? (nameFlight(callsign) ?? nameOnly(callsign))
+      : nameOnly(painted ?? icao24.replace('~', '').toUpperCase());
+  const type = typeByCode(typeCode);
+  const operator = operatorOf({ icao24, registration, callsign });
+  // A home receiver has no aircraft database, and so sets no flags.
+  const isUnlisted = !registration && !typeCode;
+  const isMilitary =
+    (dbFlags & MILITARY_FLAG) !== 0 ||
+    (isUnlisted && isMilitaryAddress(icao24));
+  const isSpecial = (dbFlags & SPECIAL_FLAG) !== 0 || type?.isRare === true;
+  return {
+    ...naming,
+    callsign,
+    type,
+    shape: shapeOf(type, category),
+    operator,
+    isMilitary,
+    isSpecial,
+    isNotable: isMilitary || isSpecial || operator !== null,
+  };
+}
+
+/** Several times the busiest sky, so that emptying it is rare. */
+const MOST_REMEMBERED = 5000;
+const remembered = new Map<string, { from: Broadcast; identity: Identity }>();
+
+function isSame(a: Broadcast, b: Broadcast): boolean {
+  return (
+    a.callsign === b.callsign &&
+    a.registration === b.registration &&
+    a.typeCode === b.typeCode &&
+    a.category === b.category &&
+    a.dbFlags === b.dbFlags
+  );
+}
+
+/** Cheap to call on every tick: an unchanged aircraft gets the same object. */
+export function identify(aircraft: Broadcast): Identity {
+  const known = remembered.get(aircraft.icao24);
+  if (known && isSame(known.from, aircraft)) return known.identity;
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  const identity = workOut(aircraft);
+  remembered.set(aircraft.icao24, { from: aircraft, identity });
+  return identity;
+}
