@@ -1,0 +1,104 @@
+import type { Aircraft } from '../../src/shared/api/aircraft';
+
+type Row = Readonly<Record<string, unknown>>;
+
+const ADDRESS = /^~?[0-9a-f]{6}$/;
+const SQUAWK = /^[0-7]{4}$/;
+const CATEGORY = /^[A-D][0-7]$/;
+const NOT_AIRFRAMES = new Set<string | null>(['TWR', 'GND', 'SERV']);
+const DAY_S = 86_400;
+
+const EMERGENCIES = new Map<unknown, Aircraft['emergency']>([
+  ['general', 'general'],
+  ['lifeguard', 'medical'],
+  ['minfuel', 'minfuel'],
+  ['nordo', 'nordo'],
+  ['unlawful', 'unlawful'],
+  ['downed', 'downed'],
+]);
+
+export function isRecord(value: unknown): value is Row {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function text(value: unknown, maxLength: number): string | null {
+  if (typeof value !== 'string') return null;
+  return value.trim().slice(0, maxLength) || null;
+}
+
+function code(value: unknown, pattern: RegExp): string | null {
+  return typeof value === 'string' && pattern.test(value) ? value : null;
+}
+
+/** A number in its range, rounded to `1 / steps`; anything else is unknown. */
+function amount(
+  value: unknown,
+  min: number,
+  max: number,
+  steps = 1,
+): number | null {
+  if (typeof value !== 'number' || !(value >= min && value <= max)) return null;
+  return Math.round(value * steps) / steps || 0;
+}
+
+const heightFt = (value: unknown): number | null =>
+  amount(value, -5000, 200_000);
+const rateFpm = (value: unknown): number | null =>
+  amount(value, -65_000, 65_000);
+const courseDeg = (value: unknown): number | null => amount(value, 0, 360, 10);
+
+export function addressOf(row: Row): string | null {
+  return code(text(row.hex, 8)?.toLowerCase(), ADDRESS);
+}
+
+/**
+ * Maps a readsb or dump1090 row; null when it is no aircraft or has no place.
+ * An unreadable field becomes unknown and the rest of the row is kept.
+ */
+export function aircraftOf(row: Row, feedAtMs: number): Aircraft | null {
+  const icao24 = addressOf(row);
+  // Five decimals are about a metre, finer than ADS-B's own 5 m grid.
+  const lat = amount(row.lat, -90, 90, 1e5);
+  const lon = amount(row.lon, -180, 180, 1e5);
+  const ageS = amount(row.seen_pos ?? row.seen ?? 0, -DAY_S, DAY_S, 1000);
+  if (icao24 === null || lat === null || lon === null || ageS === null) {
+    return null;
+  }
+
+  const typeCode = text(row.t, 8);
+  const category = code(row.category, CATEGORY);
+  const isVehicleOrObstacle = category?.[0] === 'C';
+  if (
+    isVehicleOrObstacle ||
+    NOT_AIRFRAMES.has(typeCode) ||
+    row.type === 'adsb_icao_nt'
+  ) {
+    return null;
+  }
+
+  // `altitude`, `vert_rate` and `speed` are dump1090-mutability's names.
+  const altBaro = row.alt_baro ?? row.altitude;
+  const trackDeg = courseDeg(row.track) ?? courseDeg(row.calc_track);
+  const seenAtMs = feedAtMs - Math.max(0, ageS) * 1000;
+  return {
+    icao24,
+    callsign: text(row.flight, 16),
+    registration: text(row.r, 16),
+    typeCode: typeCode === 'ZZZZ' ? null : typeCode,
+    typeName: text(row.desc, 64),
+    category,
+    lat,
+    lon,
+    altBaroFt: heightFt(altBaro),
+    altGeomFt: heightFt(row.alt_geom),
+    onGround: altBaro === 'ground',
+    vertRateFpm:
+      rateFpm(row.baro_rate ?? row.vert_rate) ?? rateFpm(row.geom_rate),
+    groundSpeedKt: amount(row.gs ?? row.speed, 0, 4000, 10),
+    trackDeg: trackDeg === 360 ? 0 : trackDeg,
+    squawk: code(row.squawk, SQUAWK),
+    emergency: EMERGENCIES.get(row.emergency) ?? 'none',
+    dbFlags: amount(row.dbFlags, 0, 0xffff) ?? 0,
+    lastSeenAt: new Date(seenAtMs).toISOString(),
+  };
+}

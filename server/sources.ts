@@ -1,0 +1,22 @@
+import type { LatLon } from '../src/shared/geo/sphere';
+import type { FeedAnswer } from './feed/parse';
+
+export interface Area extends LatLon {
+  readonly radiusNm: number;
+}
+
+export interface Traffic {
+  /** Holds at least the area. Answers cut from it are reused while it lasts. */
+  readonly picture: FeedAnswer;
+  /** The present, on the picture's clock. */
+  readonly nowMs: number;
+}
+
+/** Throws a Refusal when it has nothing fresh enough. */
+export type TrafficSource = (area: Area) => Promise<Traffic>;
+
+/** What the endpoints answer from: the real services, the demo or a script. */
+export interface Sources {
+  readonly isDemo: boolean;
+  readonly traffic: TrafficSource;
+}

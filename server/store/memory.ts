@@ -1,0 +1,31 @@
+import { LRUCache } from 'lru-cache';
+import type { Store } from './types';
+
+const MAX_ENTRIES = 50_000;
+const MAX_CHARACTERS = 16 * 2 ** 20;
+
+export function createMemoryStore(): Store {
+  const texts = new LRUCache<string, string>({
+    max: MAX_ENTRIES,
+    maxSize: MAX_CHARACTERS,
+    sizeCalculation: (text, key) => text.length + key.length + 1,
+    ttlResolution: 0,
+    // Looked up on each call, so that a test's virtual clock applies.
+    perf: { now: () => performance.now() + 1 },
+  });
+  const keep = (key: string, text: string, ttlMs: number): void => {
+    texts.set(key, text, { ttl: Math.max(1, Math.ceil(ttlMs)) });
+  };
+  return {
+    isShared: () => false,
+    get: async (key) => texts.get(key),
+    set: async (key, text, ttlMs) => keep(key, text, ttlMs),
+    async claim(key, ttlMs) {
+      const leftMs = texts.getRemainingTTL(key);
+      if (leftMs > 0) return Math.ceil(leftMs);
+      keep(key, '', ttlMs);
+      return 0;
+    },
+    close: () => texts.clear(),
+  };
+}
