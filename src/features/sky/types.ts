@@ -1,4 +1,5 @@
 import type { TrafficAnswer } from '../../shared/api/aircraft';
+import type { Focus, FocusReason } from '../focus/types';
 import type { FeedFault, FeedHealth, Traffic } from '../traffic/types';
 import type { Sighting, Viewpoint } from '../visibility/types';
 
@@ -26,4 +27,11 @@ export interface SkyState {
   /** Those in view, nearest first. */
   readonly inView: readonly Sighting[];
   readonly focused: Sighting | null;
+  /** Why `focused` has the focus; null with it. */
+  readonly reason: FocusReason | null;
+  /** Where `focused` is in the swipe order, from 1, of `inView.length`. */
+  readonly place: number;
+  readonly focus: Focus;
+  /** For each aircraft in view, when it was last inside the exact limits. */
+  readonly insideAtMs: ReadonlyMap<string, number>;
 }

@@ -12,6 +12,26 @@ export interface TrailPoint extends LatLon {
   readonly atMs: number;
 }
 
+/** The filtered state over the ground at the time of the last accepted fix. */
+export interface Motion extends LatLon {
+  readonly atMs: number;
+  readonly speedMps: number;
+  readonly courseDeg: number;
+  readonly turnDegPerS: number;
+  readonly accelMps2: number;
+  /** Variance of the position along the course. */
+  readonly alongVarM2: number;
+  /** Variance of this source's timestamps, learned from its fixes. */
+  readonly jitterVarS2: number;
+}
+
+export interface Height {
+  readonly atMs: number;
+  readonly baroFt: number | null;
+  readonly geomFt: number | null;
+  readonly rateFpm: number;
+}
+
 /** Times in a track are sky time: Unix milliseconds on the feed's clock. */
 export interface Track {
   /** The newest record. Read its position through `positionAt` only. */
@@ -21,6 +41,13 @@ export interface Track {
   readonly pointingDeg: number | null;
   /** Accepted fixes, oldest first. */
   readonly trail: readonly TrailPoint[];
+  readonly motion: Motion;
+  readonly height: Height;
+  /** The last position as it was reported, to recognise a repeat. */
+  readonly reported: LatLon;
+  /** Impossible reports, set aside until the next one agrees. */
+  readonly doubtedMotion: Motion | null;
+  readonly doubtedHeight: Height | null;
 }
 
 /** `feed` means that the backend answered but had nothing fresh to serve. */
@@ -30,6 +57,8 @@ export interface Traffic {
   readonly tracks: ReadonlyMap<string, Track>;
   /** Sky time minus the device's monotonic time. */
   readonly clockOffsetMs: number;
+  /** Answers in a row whose time was well behind sky time. */
+  readonly laggingAnswers: number;
   /** Sky time of the newest picture; null until the first. */
   readonly feedAtMs: number | null;
   readonly fault: FeedFault | null;
@@ -37,6 +66,7 @@ export interface Traffic {
 }
 
 export type FeedHealth =
+  /** Waiting for a fresh answer, at launch or back from the background. */
   | { readonly kind: 'starting' }
   | { readonly kind: 'live' }
   /** Nothing to show: there was never an answer, or the last is too old. */

@@ -12,14 +12,43 @@ export interface Viewpoint {
 export type Sight =
   'visible' | 'low' | 'far' | 'blocked' | 'ground' | 'no-height';
 
-/** One aircraft as seen from the viewpoint at one moment. */
-export interface Sighting {
-  readonly icao24: string;
-  readonly track: Track;
-  readonly position: Position;
+/** Where a position is in the sky of a viewpoint. */
+export interface Look {
+  /** Over the ground. */
   readonly distanceM: number;
+  /** In a straight line; over the ground when the height is unknown. */
+  readonly slantM: number;
   readonly bearingDeg: number;
   /** Null when the height is unknown. */
   readonly elevationDeg: number | null;
   readonly sight: Sight;
+}
+
+/** One aircraft as seen from the viewpoint at one moment. */
+export interface Sighting extends Look {
+  readonly icao24: string;
+  readonly track: Track;
+  readonly position: Position;
+}
+
+/** What is left of an aircraft's way across the visible sky. */
+export interface Pass {
+  /** Null once it has stopped rising. */
+  readonly peak: { readonly inS: number; readonly elevationDeg: number } | null;
+  /** Over the ground; null once it is moving away. */
+  readonly closest: {
+    readonly inS: number;
+    readonly distanceM: number;
+    readonly position: Position;
+  } | null;
+  /** Null when it stays for longer than the forecast reaches. */
+  readonly leavesInS: number | null;
+}
+
+/** An aircraft that is out of view, and where it crosses the edge of view. */
+export interface Crossing {
+  readonly sighting: Sighting;
+  /** Negative when the crossing is in the past. */
+  readonly inS: number;
+  readonly bearingDeg: number;
 }

@@ -1,0 +1,29 @@
+import type { Aircraft } from '../../shared/api/aircraft';
+import { explainEmptySky, justPassed } from '../focus/emptySky';
+import type { EmptySky } from '../focus/types';
+import { forecastPass } from '../visibility/pass';
+import type { Pass } from '../visibility/types';
+import type { SkyState } from './types';
+
+/** Null when there is no focus, or no fresh picture to forecast from. */
+export function passOf(state: SkyState): Pass | null {
+  const { viewpoint, focused, health, skyMs } = state;
+  if (!viewpoint || !focused || health.kind !== 'live') return null;
+  return forecastPass(viewpoint, focused, skyMs);
+}
+
+export interface Idle {
+  readonly why: EmptySky;
+  readonly justPassed: Aircraft | null;
+}
+
+/** Null unless a fresh answer shows that nothing is in view. */
+export function idleOf(state: SkyState): Idle | null {
+  const { viewpoint, sightings, focused, focus, health, skyMs } = state;
+  if (!viewpoint || focused || health.kind !== 'live') return null;
+  const nowMs = skyMs - state.traffic.clockOffsetMs;
+  return {
+    why: explainEmptySky(viewpoint, sightings, skyMs),
+    justPassed: justPassed(viewpoint, sightings, focus, skyMs, nowMs),
+  };
+}

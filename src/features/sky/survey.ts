@@ -1,0 +1,37 @@
+import { staysInView } from '../focus/emergency';
+import { lingers } from '../visibility/edge';
+import { lookFrom, sightTrack } from '../visibility/look';
+import type { Sighting } from '../visibility/types';
+import type { SkyState } from './types';
+
+type Survey = Pick<SkyState, 'sightings' | 'inView' | 'insideAtMs'>;
+
+/** Where every track is at `skyMs`, and which of them are in view. */
+export function surveySky(state: SkyState, nowMs: number): Survey {
+  const { viewpoint, traffic, skyMs, focus } = state;
+  const sightings: Sighting[] = [];
+  const inView: Sighting[] = [];
+  const insideAtMs = new Map<string, number>();
+  if (!viewpoint) return { sightings, inView, insideAtMs };
+
+  const look = lookFrom(viewpoint);
+  for (const track of traffic.tracks.values()) {
+    let sighting = sightTrack(look, track, skyMs);
+    const { icao24, sight } = sighting;
+    const atMs = sight === 'visible' ? nowMs : state.insideAtMs.get(icao24);
+    if (
+      sight !== 'visible' &&
+      (staysInView(sighting, focus.followed) ||
+        (atMs !== undefined && lingers(viewpoint, sighting, nowMs - atMs)))
+    ) {
+      sighting = { ...sighting, sight: 'visible' };
+    }
+    sightings.push(sighting);
+    if (sighting.sight === 'visible') {
+      inView.push(sighting);
+      if (atMs !== undefined) insideAtMs.set(icao24, atMs);
+    }
+  }
+  inView.sort((a, b) => a.distanceM - b.distanceM);
+  return { sightings, inView, insideAtMs };
+}

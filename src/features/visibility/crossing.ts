@@ -1,0 +1,66 @@
+import { RAD_PER_DEG } from '../../shared/geo/angles';
+import { M_PER_FT } from '../../shared/units';
+import { forecastAt, PREDICTS_FOR_S } from '../traffic/predict';
+import { lookFrom } from './look';
+import { REACHES } from './reach';
+import type { Crossing, Look, Sighting, Viewpoint } from './types';
+
+const SHORTEST_STEP_S = 3;
+/** Allows for an aircraft that is still gathering speed. */
+const SPEED_MARGIN = 1.3;
+
+/**
+ * When an aircraft that is out of view will first be in view, within
+ * `withinS`. With a negative `withinS`, when it last was.
+ */
+export function crossingOf(
+  viewpoint: Viewpoint,
+  sighting: Sighting,
+  skyMs: number,
+  withinS: number,
+): Crossing | null {
+  const { track, sight, elevationDeg } = sighting;
+  const isLost = skyMs - track.fixAtMs > 2 * PREDICTS_FOR_S * 1000;
+  if (sight === 'visible' || sight === 'ground') return null;
+  if (elevationDeg === null || isLost) return null;
+
+  const { minElevationDeg, maxDistanceM } = REACHES[viewpoint.reach];
+  const slope = Math.tan(minElevationDeg * RAD_PER_DEG);
+  const climbMps = (Math.abs(track.height.rateFpm) * M_PER_FT) / 60;
+  const closingMps = SPEED_MARGIN * (track.motion.speedMps + climbMps / slope);
+  // It cannot reach the visible cone sooner, so the search can skip that far.
+  const safeStepS = (seen: Look): number => {
+    const upM = seen.slantM * Math.sin((seen.elevationDeg ?? 0) * RAD_PER_DEG);
+    const gapM = seen.distanceM - Math.min(maxDistanceM, upM / slope);
+    const stepS = Math.floor(gapM / Math.max(1, closingMps));
+    return Math.max(SHORTEST_STEP_S, stepS);
+  };
+
+  const look = lookFrom(viewpoint);
+  const way = Math.sign(withinS);
+  const seenAt = (s: number): Look => look(forecastAt(track, skyMs, way * s));
+  for (let s = safeStepS(sighting); s <= Math.abs(withinS); ) {
+    const seen = seenAt(s);
+    if (seen.sight === 'visible') {
+      while (s > 1 && seenAt(s - 1).sight === 'visible') s--;
+      return { sighting, inS: way * s, bearingDeg: seen.bearingDeg };
+    }
+    s += safeStepS(seen);
+  }
+  return null;
+}
+
+/** The crossing nearest in time, among many aircraft. */
+export function firstCrossing(
+  viewpoint: Viewpoint,
+  sightings: readonly Sighting[],
+  skyMs: number,
+  withinS: number,
+): Crossing | null {
+  let first: Crossing | null = null;
+  for (const sighting of sightings) {
+    const limitS: number = first?.inS ?? withinS;
+    first = crossingOf(viewpoint, sighting, skyMs, limitS) ?? first;
+  }
+  return first;
+}

@@ -1,0 +1,65 @@
+import { geoidHeightM } from '../../shared/data/geoid';
+import { RAD_PER_DEG } from '../../shared/geo/angles';
+import { bearingDeg, distanceM, EARTH_RADIUS_M } from '../../shared/geo/sphere';
+import { M_PER_FT } from '../../shared/units';
+import { positionAt } from '../traffic/predict';
+import type { Position, Track } from '../traffic/types';
+import { skylineDeg } from './myView';
+import { REACHES } from './reach';
+import type { Look, Sight, Sighting, Viewpoint } from './types';
+
+export type Looker = (position: Position) => Look;
+
+/** Gives the look angles and sight of any position from one viewpoint. */
+export function lookFrom({ spot, reach, sectors }: Viewpoint): Looker {
+  const { minElevationDeg, maxDistanceM } = REACHES[reach];
+  // GNSS height is above the ellipsoid, and the spot's is above sea level.
+  const seaLevelM = geoidHeightM(spot.lat, spot.lon);
+
+  return (position) => {
+    const groundM = distanceM(spot, position);
+    const bearing = bearingDeg(spot, position);
+    const { altGeomFt, altBaroFt } = position;
+    let altM = altBaroFt === null ? null : altBaroFt * M_PER_FT;
+    if (altGeomFt !== null) altM = altGeomFt * M_PER_FT - seaLevelM;
+
+    let upM = 0;
+    let elevationDeg: number | null = null;
+    let sight: Sight = 'no-height';
+    if (altM !== null) {
+      upM = altM - spot.altM - (groundM * groundM) / (2 * EARTH_RADIUS_M);
+      elevationDeg = Math.atan2(upM, groundM) / RAD_PER_DEG;
+      if (elevationDeg < minElevationDeg) sight = 'low';
+      else if (sectors && elevationDeg < skylineDeg(sectors, bearing)) {
+        sight = 'blocked';
+      } else sight = 'visible';
+    }
+    return {
+      distanceM: groundM,
+      slantM: Math.sqrt(groundM * groundM + upM * upM),
+      bearingDeg: bearing,
+      elevationDeg,
+      sight: groundM > maxDistanceM ? 'far' : sight,
+    };
+  };
+}
+
+/** A track as it is seen at `skyMs`, by the exact limits. */
+export function sightTrack(
+  look: Looker,
+  track: Track,
+  skyMs: number,
+): Sighting {
+  const position = positionAt(track, skyMs);
+  const seen = look(position);
+  return {
+    icao24: track.aircraft.icao24,
+    track,
+    position,
+    distanceM: seen.distanceM,
+    slantM: seen.slantM,
+    bearingDeg: seen.bearingDeg,
+    elevationDeg: seen.elevationDeg,
+    sight: track.aircraft.onGround ? 'ground' : seen.sight,
+  };
+}

@@ -1,0 +1,36 @@
+import { forecastAt } from '../traffic/predict';
+import { lookFrom } from './look';
+import type { Pass, Sighting, Viewpoint } from './types';
+
+const HORIZON_S = 600;
+/** A smaller rise is not worth waiting for. */
+const RISE_DEG = 1;
+
+/** Flies an aircraft that is in view on until it leaves. */
+export function forecastPass(
+  viewpoint: Viewpoint,
+  sighting: Sighting,
+  skyMs: number,
+): Pass {
+  const look = lookFrom(viewpoint);
+  const nowDeg = sighting.elevationDeg ?? 0;
+  let peak = { inS: 0, elevationDeg: nowDeg };
+  let closest: Pass['closest'] = null;
+  let leavesInS: number | null = null;
+
+  // The steps lengthen as the forecast grows less sure.
+  for (let inS = 1; inS <= HORIZON_S; inS += 1 + Math.floor(inS / 60)) {
+    const position = forecastAt(sighting.track, skyMs, inS);
+    const { sight, elevationDeg, distanceM } = look(position);
+    if (sight !== 'visible' || elevationDeg === null) {
+      leavesInS = inS;
+      break;
+    }
+    if (elevationDeg > peak.elevationDeg) peak = { inS, elevationDeg };
+    if (distanceM < (closest?.distanceM ?? sighting.distanceM - 1)) {
+      closest = { inS, distanceM, position };
+    }
+  }
+  const isRising = peak.elevationDeg - nowDeg >= RISE_DEG;
+  return { peak: isRising ? peak : null, closest, leavesInS };
+}
