@@ -19,17 +19,19 @@ export interface Ownership {
   readonly inTrial: boolean;
 }
 
-export type BuyOutcome =
-  'purchased' | 'pending' | 'cancelled' | 'offline' | 'failed';
+export type Setback = 'pending' | 'cancelled' | 'offline' | 'failed';
 
-/** All but `buy` reject when the store cannot be reached. */
+export type BuyOutcome =
+  | { readonly kind: 'purchased'; readonly owned: Ownership }
+  | { readonly kind: Setback };
+
+/** The three queries reject when the store cannot be reached. */
 export interface Billing {
   readonly isSandbox: boolean;
-  readonly termsUrl: string;
   getProducts(): Promise<readonly Offer[]>;
   buy(id: ProductId): Promise<BuyOutcome>;
   restore(): Promise<Ownership | null>;
   currentEntitlement(): Promise<Ownership | null>;
-  /** Renewals, refunds, and pending purchases that complete later. */
+  /** Hears of purchases, renewals and refunds, and finishes each transaction. */
   onChange(listener: () => void): Unwatch;
 }

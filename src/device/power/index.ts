@@ -1,0 +1,1 @@
+export { realPower as power } from './real';

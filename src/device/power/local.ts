@@ -1,0 +1,5 @@
+import { type LocalValue, localValue } from '../localValue';
+
+export function makeLocalPower(): LocalValue<boolean> {
+  return localValue(false);
+}

@@ -1,0 +1,1 @@
+export { realSpeaker as speaker } from './real';

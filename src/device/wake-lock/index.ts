@@ -1,0 +1,1 @@
+export { realWakeLock as wakeLock } from './real';

@@ -1,0 +1,21 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { WakeLock } from './types';
+
+const TAG = 'always-on';
+
+let isHeld = Promise.resolve(false);
+
+/** Releasing a tag that is not held throws on the web, so calls take turns. */
+export const realWakeLock: WakeLock = {
+  set(isWanted) {
+    isHeld = isHeld.then((wasHeld) => {
+      if (isWanted === wasHeld) return wasHeld;
+      const change = isWanted ? activateKeepAwakeAsync : deactivateKeepAwake;
+      return change(TAG).then(
+        () => isWanted,
+        () => wasHeld,
+      );
+    });
+    return isHeld;
+  },
+};

@@ -1,0 +1,7 @@
+import type { Wakefulness } from './keepAwake';
+
+export const WAKEFULNESS_NOTES: Readonly<Record<Wakefulness, string>> = {
+  normal: 'Keeps the screen awake on external power.',
+  awake: 'Awake now, and for a minute after unplugging.',
+  refused: 'This device would not keep the screen awake.',
+};

@@ -1,0 +1,73 @@
+import { activity } from '../../device/activity';
+import { billing } from '../../device/billing';
+import type { Ownership, ProductId, Setback } from '../../device/billing/types';
+import { clock } from '../../device/clock';
+import type { Unwatch } from '../../device/types';
+import { confirmed, nextCheckInMs, unconfirmed } from './entitlement';
+import { useEntitlement } from './useEntitlement';
+import { useOnline } from './useOnline';
+
+export type StoreResult = 'unlocked' | 'nothing-owned' | Setback;
+
+/** Lets a slow answer see that something newer is known. */
+let newestWord = 0;
+
+function accept(owned: Ownership | null): void {
+  newestWord += 1;
+  useEntitlement.setState(confirmed(owned, clock.wallMs()));
+}
+
+function goWithoutAnswer(): void {
+  useEntitlement.setState((held) => unconfirmed(held, clock.wallMs()));
+}
+
+export async function checkEntitlement(): Promise<void> {
+  const word = ++newestWord;
+  const owned = await billing.currentEntitlement().catch(() => 'unreachable');
+  if (word !== newestWord) return;
+  // Offline, a store answers from a cache that has not heard of the renewal.
+  if (typeof owned === 'string' || (!owned && !useOnline.getState())) {
+    goWithoutAnswer();
+  } else accept(owned);
+}
+
+/** Checks at launch, on foreground, back online, hourly and at the expiry. */
+export function watchEntitlement(): Unwatch {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function schedule(): void {
+    clearTimeout(timer);
+    const waitMs = nextCheckInMs(useEntitlement.getState(), clock.wallMs());
+    timer = setTimeout(check, waitMs);
+  }
+  function check(): void {
+    schedule();
+    void checkEntitlement();
+  }
+  const unwatchers = [
+    useEntitlement.subscribe(schedule),
+    billing.onChange(check),
+    activity.watch((isOnScreen) => isOnScreen && check()),
+    useOnline.subscribe((isOnline) => isOnline && check()),
+  ];
+  return () => {
+    for (const unwatch of unwatchers) unwatch();
+    clearTimeout(timer);
+  };
+}
+
+export async function buy(id: ProductId): Promise<StoreResult> {
+  const outcome = await billing.buy(id);
+  if (outcome.kind !== 'purchased') return outcome.kind;
+  accept(outcome.owned);
+  return 'unlocked';
+}
+
+export async function restore(): Promise<StoreResult> {
+  try {
+    const owned = await billing.restore();
+    accept(owned);
+    return owned ? 'unlocked' : 'nothing-owned';
+  } catch {
+    return 'failed';
+  }
+}
