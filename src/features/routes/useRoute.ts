@@ -1,0 +1,58 @@
+import { useEffect, useReducer } from 'react';
+import { clock } from '../../device/clock';
+import { useDemoChoice } from '../../shared/api/backend';
+import { lookUp } from '../../shared/api/lookUp';
+import { routeSchema } from '../../shared/api/route';
+import { identify } from '../identity/identify';
+import type { Sighting } from '../visibility/types';
+import { createRouteBook, type RouteBook } from './routeBook';
+import type { RouteState } from './types';
+
+/** How soon a route on show is asked for again, if it failed or has expired. */
+const RECHECK_MS = 20_000;
+const NONE: RouteState = { kind: 'none' };
+
+function openBook(): RouteBook {
+  return createRouteBook(
+    (callsign) => lookUp('/route', { callsign }, routeSchema),
+    clock.nowMs,
+  );
+}
+
+const books = { live: openBook(), demo: openBook() };
+
+function book(): RouteBook {
+  return useDemoChoice.getState().isChosen ? books.demo : books.live;
+}
+
+function callsignOf(sighting: Sighting | null): string | null {
+  return sighting && identify(sighting.track.aircraft).routeCallsign;
+}
+
+/** Settles, and never rejects, once `readRoute` is past `loading`. */
+export async function requestRoute(sighting: Sighting): Promise<void> {
+  const callsign = callsignOf(sighting);
+  if (callsign) await book().request(callsign);
+}
+
+/** What is known now. It makes no request. */
+export function readRoute(sighting: Sighting | null): RouteState {
+  const callsign = callsignOf(sighting);
+  if (!sighting || !callsign) return NONE;
+  const { icao24, position, track } = sighting;
+  const { vertRateFpm } = track.aircraft;
+  return book().read(callsign, icao24, { ...position, vertRateFpm });
+}
+
+export function useRoute(sighting: Sighting | null): RouteState {
+  const callsign = callsignOf(sighting);
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    if (!callsign) return;
+    const ask = (): Promise<void> => book().request(callsign).then(redraw);
+    void ask();
+    const timer = setInterval(ask, RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [callsign]);
+  return readRoute(sighting);
+}
