@@ -1,6 +1,7 @@
 import { directionOf } from '../../shared/geo/angles';
 import { inline, showDistance, type Units } from '../../shared/units';
 import type { Reach } from '../settings/preferences';
+import { REACH_NAMES } from '../settings/wording';
 import type { Look } from '../visibility/types';
 import { roughDuration, whereInSky } from '../visibility/wording';
 import type { Emergency, EmergencyCause, EmptySky, FocusReason } from './types';
@@ -78,5 +79,5 @@ export function emptySkyLine(sky: EmptySky, name: string): string {
 
 /** The label of the tap that takes `widerReach`. */
 export function widenLabel(reach: Reach): string {
-  return `Switch to ${reach.charAt(0).toUpperCase()}${reach.slice(1)}`;
+  return `Switch to ${REACH_NAMES[reach]}`;
 }

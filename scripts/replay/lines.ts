@@ -1,0 +1,61 @@
+import { emergencyOf } from '../../src/features/focus/emergency';
+import { emergencyLine } from '../../src/features/focus/wording';
+import type { SkyState } from '../../src/features/sky/types';
+import { lookCue } from '../../src/features/visibility/wording';
+import { inline, showAltitude, showDistance } from '../../src/shared/units';
+import type { Second } from './play';
+
+function rounded(value: number, scale: number): number {
+  return Math.round(value * scale) / scale;
+}
+
+export function* jsonLines(seconds: Iterable<Second>): Generator<string> {
+  for (const { time, sky } of seconds) {
+    const aircraft = sky.sightings.map(
+      ({ icao24, position, elevationDeg, sight }) => ({
+        icao24,
+        lat: rounded(position.lat, 1e6),
+        lon: rounded(position.lon, 1e6),
+        elevationDeg: elevationDeg === null ? null : rounded(elevationDeg, 1e4),
+        visible: sight === 'visible',
+      }),
+    );
+    const focus = sky.focused?.icao24 ?? null;
+    yield `${JSON.stringify({ time, focus, aircraft })}\n`;
+  }
+}
+
+/** A recording is outside text, and must not steer the terminal. */
+function printable(text: string | null): string {
+  return (text ?? '').replace(/[^ -~]/g, '');
+}
+
+function describe({ focused, inView, sightings }: SkyState): string {
+  if (!focused) return `nothing in view, ${sightings.length} tracked`;
+  const { aircraft } = focused.track;
+  const altFt = focused.position.altBaroFt ?? focused.position.altGeomFt;
+  const emergency = emergencyOf(aircraft);
+  return [
+    aircraft.icao24,
+    printable(aircraft.callsign ?? aircraft.registration).padEnd(8),
+    printable(aircraft.typeCode).padEnd(4),
+    (altFt === null ? '' : inline(showAltitude(altFt, 'imperial'))).padStart(9),
+    inline(showDistance(focused.distanceM, 'imperial')).padStart(8),
+    lookCue(focused).padEnd(22),
+    emergency
+      ? `EMERGENCY: ${emergencyLine(emergency)}`
+      : `highest of ${inView.length}`,
+  ].join('  ');
+}
+
+/** One line for each change of focus, or of the reason for it. */
+export function* logLines(seconds: Iterable<Second>): Generator<string> {
+  let shown: string | null = null;
+  for (const { time, sky } of seconds) {
+    const key = `${sky.focused?.icao24} ${sky.reason?.kind}`;
+    if (key === shown) continue;
+    shown = key;
+    const at = new Date(time * 1000).toISOString().replace('.000', '');
+    yield `${at}  ${describe(sky)}\n`;
+  }
+}

@@ -1,0 +1,29 @@
+import { resolve } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { readRecording } from '../../server/feed/recording';
+import { messageOf } from '../../server/log';
+import { jsonLines, logLines } from './lines';
+import { readOptions, USAGE } from './options';
+import { play } from './play';
+
+async function replay(): Promise<void> {
+  const options = await readOptions(process.argv.slice(2)).catch((cause) => {
+    throw new Error(`${messageOf(cause)}\n\n${USAGE}`);
+  });
+  if (!options) {
+    console.log(USAGE);
+    return;
+  }
+  // npm runs scripts from the project's root, wherever it was called.
+  const path = resolve(process.env.INIT_CWD ?? '', options.file);
+  const seconds = play(readRecording(path), options.viewpoint);
+  const lines = options.isJson ? jsonLines(seconds) : logLines(seconds);
+  await pipeline(lines, process.stdout);
+}
+
+replay().catch((error: NodeJS.ErrnoException) => {
+  // The reader has all that it wants, as with `| head`.
+  if (error.code === 'EPIPE') return;
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});
