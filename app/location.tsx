@@ -1,0 +1,1 @@
+export { LocationSheet as default } from '../src/features/observer/components/LocationSheet';

@@ -1,0 +1,1 @@
+export { phoneCompass as compass } from './real';

@@ -1,0 +1,3 @@
+import { phoneLocator } from './real';
+
+export const locator = phoneLocator();

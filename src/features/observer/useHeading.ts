@@ -1,0 +1,73 @@
+import { Easing, makeMutable, withTiming } from 'react-native-reanimated';
+import { create } from 'zustand';
+import { compass } from '../../device/compass';
+import type { CompassLack } from '../../device/compass/types';
+import type { Unwatch } from '../../device/types';
+import { wrapDeg } from '../../shared/geo/angles';
+import type { LatLon } from '../../shared/geo/sphere';
+import { NEEDLE_STEP_MS, type Needle, swing } from './needle';
+import { COMPASS_LACKS } from './wording';
+
+export type CompassStatus =
+  | { readonly kind: 'waiting' }
+  | { readonly kind: 'live' }
+  | { readonly kind: 'unavailable'; readonly why: string };
+
+const SILENCE_MS = 3000;
+
+/** A little longer than a step, so that a late timer leaves no pause. */
+const EASE = { duration: NEEDLE_STEP_MS * 1.3, easing: Easing.linear };
+
+/** Degrees from true north, unwrapped. It means nothing unless live. */
+export const headingDeg = makeMutable(0);
+
+export const useCompassStatus = create<CompassStatus>(() => ({
+  kind: 'waiting',
+}));
+
+let needle: Needle = { deg: 0, isSwinging: false };
+
+function isLive(): boolean {
+  return useCompassStatus.getState().kind === 'live';
+}
+
+export function currentHeadingDeg(): number | null {
+  return isLive() ? wrapDeg(needle.deg) : null;
+}
+
+function giveUp(lack: CompassLack): void {
+  const why = COMPASS_LACKS[lack];
+  useCompassStatus.setState({ kind: 'unavailable', why }, true);
+}
+
+/** Sensors fall silent when still, so a timer finishes each swing. */
+export function followCompass(place: LatLon): Unwatch {
+  let sampleDeg = 0;
+  let nextStep: ReturnType<typeof setTimeout> | undefined;
+  const silence = setTimeout(giveUp, SILENCE_MS, 'sensor');
+
+  function step(): void {
+    const before = needle;
+    needle = swing(before, sampleDeg);
+    if (needle !== before) headingDeg.set(withTiming(needle.deg, EASE));
+    nextStep = needle.isSwinging ? setTimeout(step, NEEDLE_STEP_MS) : undefined;
+  }
+
+  const unwatch = compass.watch(place, (report) => {
+    clearTimeout(silence);
+    if (report.kind === 'unavailable') return giveUp(report.lack);
+    if (!Number.isFinite(report.deg)) return;
+    sampleDeg = report.deg;
+    if (!isLive()) {
+      needle = { deg: wrapDeg(sampleDeg), isSwinging: false };
+      headingDeg.set(needle.deg);
+      useCompassStatus.setState({ kind: 'live' }, true);
+    } else if (nextStep === undefined) step();
+  });
+
+  return () => {
+    unwatch();
+    clearTimeout(silence);
+    clearTimeout(nextStep);
+  };
+}
