@@ -4,17 +4,23 @@ import type { Store } from './types';
 const MAX_ENTRIES = 50_000;
 const MAX_CHARACTERS = 16 * 2 ** 20;
 
+/** To both stores a time to live of 0 is not "expired", so 1 ms is the least. */
+export function wholeTtl(ttlMs: number): number {
+  return Math.max(1, Math.ceil(ttlMs));
+}
+
 export function createMemoryStore(): Store {
   const texts = new LRUCache<string, string>({
     max: MAX_ENTRIES,
     maxSize: MAX_CHARACTERS,
     sizeCalculation: (text, key) => text.length + key.length + 1,
     ttlResolution: 0,
-    // Looked up on each call, so that a test's virtual clock applies.
+    // Looked up on each call, so that a test's virtual clock applies. The
+    // cache takes a start time of 0 for "never expires".
     perf: { now: () => performance.now() + 1 },
   });
   const keep = (key: string, text: string, ttlMs: number): void => {
-    texts.set(key, text, { ttl: Math.max(1, Math.ceil(ttlMs)) });
+    texts.set(key, text, { ttl: wholeTtl(ttlMs) });
   };
   return {
     isShared: () => false,

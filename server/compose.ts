@@ -1,0 +1,71 @@
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from './app';
+import { LiveFeed } from './feed/live';
+import { playRecording } from './feed/playback';
+import { readRecording } from './feed/recording';
+import { messageOf } from './log';
+import { isAddress, type Settings } from './settings';
+import type { Sources, TrafficSource } from './sources';
+import { createMemoryStore } from './store/memory';
+import { connectValkeyStore } from './store/valkey';
+import { createGet } from './upstream/get';
+
+export interface Mode {
+  /** The demo sky at the root too, with no network at all. */
+  readonly isDemo: boolean;
+  readonly webFolder?: string;
+}
+
+interface Live {
+  readonly sources: Sources;
+  stop(): void;
+}
+
+function recordedTraffic(path: string): TrafficSource {
+  try {
+    return playRecording(readRecording(path));
+  } catch (cause) {
+    throw new Error(`FEED_URL: ${messageOf(cause)}`, { cause });
+  }
+}
+
+async function connect(settings: Settings): Promise<Live> {
+  const { FEED_URL: url, FEED_HEADERS: headers, VALKEY_URL } = settings;
+  const recorded = isAddress(url) ? undefined : recordedTraffic(url);
+  const get = createGet(settings.CONTACT);
+  const store = VALKEY_URL
+    ? await connectValkeyStore(VALKEY_URL)
+    : createMemoryStore();
+  const feed = new LiveFeed({ url, headers }, get, store);
+  return {
+    sources: {
+      isDemo: false,
+      traffic: recorded ?? feed.traffic,
+    },
+    stop() {
+      feed.stop();
+      store.close();
+    },
+  };
+}
+
+/** The whole backend, ready to listen. */
+export async function composeApp(
+  settings: Settings,
+  { isDemo, webFolder }: Mode,
+): Promise<FastifyInstance> {
+  const demo: Sources = {
+    isDemo: true,
+    traffic: () => Promise.reject(new Error('The demo sky is not mounted.')),
+  };
+  const live = isDemo ? undefined : await connect(settings);
+  const app = buildApp({
+    sources: live?.sources ?? demo,
+    demo,
+    webFolder,
+    rateLimitPerMin: settings.RATE_LIMIT_PER_MIN,
+    trustProxy: settings.TRUST_PROXY,
+  });
+  app.addHook('preClose', async () => live?.stop());
+  return app;
+}

@@ -1,0 +1,61 @@
+import { existsSync } from 'node:fs';
+import { type AddressInfo, isIPv6 } from 'node:net';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import type { FastifyInstance } from 'fastify';
+import { version } from '../package.json';
+import { composeApp } from './compose';
+import { HELP } from './help';
+import { messageOf } from './log';
+import { readSettings } from './settings';
+
+/** The same path from server/main.ts and from the bundle in dist/. */
+const WEB_FOLDER = fileURLToPath(new URL('../dist/web', import.meta.url));
+const SHUTDOWN_MS = 5000;
+
+const OPTIONS = {
+  demo: { type: 'boolean', default: false },
+  'api-only': { type: 'boolean' },
+  version: { type: 'boolean' },
+  help: { type: 'boolean', short: 'h' },
+} as const;
+
+function closeOnSignal(app: FastifyInstance): void {
+  const close = async (): Promise<void> => {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_MS);
+    await app.close();
+    // A query to a hanging service must not keep the process alive.
+    process.exit(0);
+  };
+  process.on('SIGINT', close).on('SIGTERM', close);
+}
+
+async function main(): Promise<void> {
+  const { values: flags } = parseArgs({ options: OPTIONS });
+  if (flags.help) return console.log(HELP);
+  if (flags.version) return console.log(version);
+
+  const settings = readSettings(process.env);
+  const webFolder = flags['api-only'] ? undefined : WEB_FOLDER;
+  if (webFolder && !existsSync(join(webFolder, 'index.html'))) {
+    throw new Error('The web app is not built: use npm start, or --api-only.');
+  }
+  const app = await composeApp(settings, { isDemo: flags.demo, webFolder });
+  await app.ready();
+  const { HOST: host, PORT: port } = settings;
+  await app.listen({ host, port }).catch((error) => {
+    throw new Error(`Choose another PORT or HOST: ${messageOf(error)}`);
+  });
+  closeOnSignal(app);
+
+  const { port: boundPort } = app.server.address() as AddressInfo;
+  const address = `http://${isIPv6(host) ? `[${host}]` : host}:${boundPort}`;
+  const what = webFolder ? 'Overhead Tracker' : "Overhead Tracker's API";
+  console.log(`${what}${flags.demo ? ' (demo)' : ''} is at ${address}`);
+}
+
+main().catch((error) => {
+  console.error(`overhead-tracker: ${messageOf(error)}`);
+  process.exit(1);
+});
