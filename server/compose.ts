@@ -1,9 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { wikipediaArticles } from './articles/wikipedia';
+import { demoSources } from './demo/sources';
 import { LiveFeed } from './feed/live';
 import { playRecording } from './feed/playback';
 import { readRecording } from './feed/recording';
 import { messageOf } from './log';
+import { standingDataRoutes } from './routes/standingData';
 import { isAddress, type Settings } from './settings';
 import type { Sources, TrafficSource } from './sources';
 import { createMemoryStore } from './store/memory';
@@ -41,6 +44,12 @@ async function connect(settings: Settings): Promise<Live> {
     sources: {
       isDemo: false,
       traffic: recorded ?? feed.traffic,
+      routes: standingDataRoutes({ baseUrl: settings.ROUTES_URL, get, store }),
+      articles: wikipediaArticles({
+        baseUrl: settings.ARTICLES_URL,
+        get,
+        store,
+      }),
     },
     stop() {
       feed.stop();
@@ -54,10 +63,7 @@ export async function composeApp(
   settings: Settings,
   { isDemo, webFolder }: Mode,
 ): Promise<FastifyInstance> {
-  const demo: Sources = {
-    isDemo: true,
-    traffic: () => Promise.reject(new Error('The demo sky is not mounted.')),
-  };
+  const demo = demoSources();
   const live = isDemo ? undefined : await connect(settings);
   const app = buildApp({
     sources: live?.sources ?? demo,

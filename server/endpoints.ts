@@ -1,5 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { serveAircraft } from './aircraft/endpoint';
+import { serveArticles } from './articles/endpoint';
+import { serveRoutes } from './routes/endpoint';
 import type { Sources } from './sources';
 
 export async function endpoints(
@@ -7,4 +9,6 @@ export async function endpoints(
   { sources }: { readonly sources: Sources },
 ): Promise<void> {
   serveAircraft(app, sources);
+  serveRoutes(app, sources.routes);
+  serveArticles(app, sources.articles);
 }

@@ -1,5 +1,7 @@
 import type { LatLon } from '../src/shared/geo/sphere';
+import type { ArticleSource } from './articles/endpoint';
 import type { FeedAnswer } from './feed/parse';
+import type { RouteSource } from './routes/endpoint';
 
 export interface Area extends LatLon {
   readonly radiusNm: number;
@@ -19,4 +21,6 @@ export type TrafficSource = (area: Area) => Promise<Traffic>;
 export interface Sources {
   readonly isDemo: boolean;
   readonly traffic: TrafficSource;
+  readonly routes: RouteSource;
+  readonly articles: ArticleSource;
 }

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { Article } from '../../src/shared/api/article';
+import { cached } from '../store/cached';
+import { jsonService, type ServiceAccess } from '../upstream/service';
+import type { ArticleSource } from './endpoint';
+
+/** Wikipedia allows 200 requests a minute, and a redirect makes two of one. */
+const GAP_MS = 600;
+const DAY_MS = 86_400_000;
+const KEPT_MS = 7 * DAY_MS;
+const MISS_KEPT_MS = DAY_MS;
+const TEXT_CREDIT = 'Text by Wikipedia’s contributors, under CC BY-SA 4.0.';
+
+/** Commons takes free pictures only; those on Wikipedia itself may be non-free. */
+const COMMONS_FILE =
+  /^https:\/\/(?:upload|thumb)\.wikimedia\.org\/wikipedia\/commons\/(?:thumb\/)?\w\/\w\w\/([^/?#]+)/;
+
+const summarySchema = z.object({
+  type: z.string(),
+  title: z.string(),
+  extract: z.string().trim().default(''),
+  thumbnail: z.object({ source: z.string() }).optional(),
+});
+
+function pathOf(title: string): string {
+  return encodeURIComponent(title.replaceAll(' ', '_'));
+}
+
+export function wikipediaPage(title: string): string {
+  return `https://en.wikipedia.org/wiki/${pathOf(title)}`;
+}
+
+function articleOf(summary: z.infer<typeof summarySchema>): Article | null {
+  const { type, title, extract, thumbnail } = summary;
+  if (type !== 'standard' || !extract) return null;
+  const picture = thumbnail?.source.match(COMMONS_FILE);
+  return {
+    title,
+    extract,
+    textCredit: TEXT_CREDIT,
+    articleUrl: wikipediaPage(title),
+    imageUrl: picture?.input ?? null,
+    imageCreditUrl: picture
+      ? `https://commons.wikimedia.org/wiki/File:${picture[1]}`
+      : null,
+  };
+}
+
+export function wikipediaArticles(access: ServiceAccess): ArticleSource {
+  const summaryAt = jsonService(access, 'article', GAP_MS, summarySchema);
+  const byTitle = cached(access.store, 'article', async (title) => {
+    const summary = await summaryAt(pathOf(title));
+    const value = summary && articleOf(summary);
+    return { value, ttlMs: value ? KEPT_MS : MISS_KEPT_MS };
+  });
+  return (type) => byTitle(type.articleTitle);
+}

@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+import { Refusal } from '../http/refusal';
+import { logError, messageOf } from '../log';
+import type { Store } from '../store/types';
+import { type Get, retryAfterMs } from './get';
+import { createPacer } from './pacer';
+
+export interface ServiceAccess {
+  readonly baseUrl: string;
+  readonly get: Get;
+  readonly store: Store;
+}
+
+/** The wait and the request together stay within the phone's 8 s. */
+const MAX_WAIT_MS = 3000;
+const LIMITS = { timeoutMs: 4500, maxBytes: 500_000 };
+const LEAST_HOLD_OFF_MS = 5000;
+
+/** A paced service of JSON files. A 404 gives null; any failure is a 503. */
+export function jsonService<File>(
+  { baseUrl, get, store }: ServiceAccess,
+  name: string,
+  gapMs: number,
+  schema: z.ZodType<File>,
+): (path: string) => Promise<File | null> {
+  const pacer = createPacer(store, name, gapMs);
+  const base = baseUrl.replace(/\/+$/, '');
+
+  async function ask(path: string): Promise<File | null> {
+    const { status, headers, text } = await get(`${base}/${path}`, LIMITS);
+    if (status === 404) return null;
+    if (status === 429) {
+      await pacer.holdOff(Math.max(retryAfterMs(headers), LEAST_HOLD_OFF_MS));
+    }
+    if (status !== 200) throw new Error(`it answered ${status}`);
+    try {
+      return schema.parse(JSON.parse(text));
+    } catch {
+      throw new Error('its answer could not be read');
+    }
+  }
+
+  return async (path) => {
+    if (!(await pacer.turn(MAX_WAIT_MS))) {
+      throw new Refusal(503, `The ${name} service is busy.`);
+    }
+    return ask(path).catch((error) => {
+      const message = `The ${name} service failed: ${messageOf(error)}.`;
+      logError(message);
+      throw new Refusal(503, message);
+    });
+  };
+}
