@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
+import { AlertsRow } from '../src/features/alerts/components/AlertsRow';
+import { AlwaysOnRow } from '../src/features/always-on/components/AlwaysOnRow';
+import { SpeechRows } from '../src/features/callouts/components/SpeechRows';
+import { LocationGroup } from '../src/features/observer/components/LocationGroup';
+import { PRO_WORDING } from '../src/features/pro/wording';
+import { AboutGroup } from '../src/features/settings/components/AboutGroup';
 import { DisplayGroup } from '../src/features/settings/components/DisplayGroup';
-import { ReachGroup } from '../src/features/settings/components/ReachGroup';
+import { ResetGroup } from '../src/features/settings/components/ResetGroup';
 import { SETTINGS_WORDING } from '../src/features/settings/wording';
+import { ReachGroup } from '../src/features/sky/pro/ReachGroup';
+import { resetRecords } from '../src/features/sky/pro/resetRecords';
+import { Group } from '../src/shared/components/Group';
 import { Sheet } from '../src/shared/components/Sheet';
 import { StorageNotice } from '../src/shared/storage/StorageNotice';
 
@@ -11,6 +20,14 @@ export default function SettingsRoute(): ReactElement {
       <StorageNotice />
       <ReachGroup />
       <DisplayGroup />
+      <Group heading={PRO_WORDING.title}>
+        <SpeechRows />
+        <AlertsRow />
+        <AlwaysOnRow />
+      </Group>
+      <LocationGroup />
+      <AboutGroup />
+      <ResetGroup onReset={resetRecords} />
     </Sheet>
   );
 }

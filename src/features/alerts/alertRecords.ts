@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const REPEAT_AFTER_MS = 30 * 60_000;
+export const REPEAT_AFTER_MS = 30 * 60_000;
 
 const alertRecord = z.object({
   icao24: z.string(),

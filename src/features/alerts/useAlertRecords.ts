@@ -1,6 +1,19 @@
+import { create } from 'zustand';
 import { storedRecord } from '../../shared/storage/storedRecord';
 import { type AlertRecord, alertRecordsSchema } from './alertRecords';
 
-export const useAlertRecords = storedRecord<{
+interface AlertRecords {
   readonly records: readonly AlertRecord[];
-}>('alerts', alertRecordsSchema);
+}
+
+export const useAlertRecords = storedRecord<AlertRecords>(
+  'alerts',
+  alertRecordsSchema,
+);
+
+const useDemoRecords = create<AlertRecords>(() => ({ records: [] }));
+
+/** A scripted aircraft must not hold back the alert for a real one. */
+export function alertRecordsFor(isDemo: boolean): typeof useDemoRecords {
+  return isDemo ? useDemoRecords : useAlertRecords;
+}

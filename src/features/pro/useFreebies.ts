@@ -1,10 +1,17 @@
 import { z } from 'zod';
+import { create } from 'zustand';
 import { storedRecord } from '../../shared/storage/storedRecord';
 
-export const useFreebies = storedRecord(
-  'freebies',
-  z.object({
-    freeRouteUsed: z.boolean().catch(false),
-    freeAlertUsed: z.boolean().catch(false),
-  }),
-);
+const freebiesSchema = z.object({
+  freeRouteUsed: z.boolean().catch(false),
+  freeAlertUsed: z.boolean().catch(false),
+});
+
+export const useFreebies = storedRecord('freebies', freebiesSchema);
+
+const useDemoFreebies = create(() => freebiesSchema.parse({}));
+
+/** Demo traffic spends previews of its own, which are never stored. */
+export function freebiesFor(isDemo: boolean): typeof useDemoFreebies {
+  return isDemo ? useDemoFreebies : useFreebies;
+}

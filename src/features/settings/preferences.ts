@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const SPEECH_RATES = { slowest: 0.3, normal: 0.5, fastest: 0.7 };
+
 const place = {
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
@@ -27,7 +29,7 @@ export const preferencesSchema = z.object({
   scopeCentre: z.enum(['aircraft', 'observer']).catch('aircraft'),
   units: z.enum(['imperial', 'metric']).catch('imperial'),
   speech: z.boolean().catch(false),
-  speechRate: z.number().min(0.3).max(0.7).catch(0.5),
+  speechRate: z.number().min(SPEECH_RATES.slowest).max(SPEECH_RATES.fastest).catch(SPEECH_RATES.normal),
   notableAlerts: z.boolean().catch(true),
   alwaysOn: z.boolean().catch(false),
   manualLocation: manualLocation.nullable().catch(null),

@@ -13,4 +13,18 @@ export const SETTINGS_WORDING = {
   orientations: { north: 'North up', heading: 'Heading up' },
   units: 'Units',
   unitSets: { imperial: 'ft · kt · nm', metric: 'm · km/h · km' },
+  about: 'About the data',
+  disclosure:
+    'Aircraft that do not broadcast their position, such as some military flights, are not shown.',
+  notForNavigation: 'Not for navigation.',
+  privacy: 'What leaves this device',
+} as const;
+
+export const RESET_WORDING = {
+  title: 'Start afresh',
+  subtitle: 'Back to the defaults. A purchase is kept.',
+  ask: 'Reset',
+  question: 'Erase your settings, saved location and alert history?',
+  confirm: 'Reset everything',
+  cancel: 'Cancel',
 } as const;

@@ -1,0 +1,23 @@
+import { spokenNumber } from './spokenNumbers';
+
+const ASIDE = /\s*[([].*$|(,|\s-\s).*$/;
+const COMPANY_SUFFIX =
+  /(\s+(inc|ltd|limited|llc|plc|gmbh|ag|co|corp|corporation|pty|s\.?a|s\.?p\.?a|a\/s|ab|jsc)\.?)+$/i;
+
+/** An airline or a city, without what a voice would read out as symbols. */
+export function speakable(name: string): string {
+  return name
+    .replace(ASIDE, '')
+    .replace(COMPANY_SUFFIX, '')
+    .replace(/&/g, ' and ')
+    .replace(/\d+/g, (digits) => ` ${spokenNumber(Number(digits))} `)
+    .replace(/[-–/\\.!+_"\s]+/g, ' ')
+    .trim();
+}
+
+/** A lone capital is said by its name, so M begins with a vowel and U does not. */
+const VOWEL_SOUND = /^([AEFHILMNORSX]\b|(?!Eu|U\b|Uni|[Oo]ne\b)[AEIOUaeiou])/;
+
+export function withArticle(words: string): string {
+  return `${VOWEL_SOUND.test(words) ? 'an' : 'a'} ${words}`;
+}

@@ -1,0 +1,67 @@
+import { clockOf, directionOf } from '../../shared/geo/angles';
+import { DISTANCE_UNITS, trendOf, type Units } from '../../shared/units';
+import { emergencyOf } from '../focus/emergency';
+import { identify } from '../identity/identify';
+import type { AircraftType } from '../identity/types';
+import type { RouteState } from '../routes/types';
+import type { Sighting } from '../visibility/types';
+import { speakable, withArticle } from './spokenNames';
+import { spokenFlightNumber, spokenNumber } from './spokenNumbers';
+
+export const SPEECH_WORDING = {
+  speed: 'Voice speed',
+  test: 'Test voice',
+  sample: "Traffic, two o'clock, twelve miles, southbound, level",
+  silentSwitch: 'No sound? Silent mode can mute callouts. Check the volume too.',
+  failed: 'This device has no voice that could speak.',
+} as const;
+
+const DISTANCE_WORDS = { imperial: 'mile', metric: 'kilometre' };
+
+function spokenDistance(distanceM: number, units: Units): string {
+  const amount = distanceM / DISTANCE_UNITS[units].sizeM;
+  const unit = DISTANCE_WORDS[units];
+  if (amount < 1) return `less than a ${unit}`;
+  const whole = Math.round(amount);
+  return `${spokenNumber(whole)} ${unit}${whole === 1 ? '' : 's'}`;
+}
+
+export function spokenType({ isHeavy, spokenName }: AircraftType): string {
+  return withArticle(isHeavy ? `heavy ${spokenName}` : spokenName);
+}
+
+function spokenRoute(route: RouteState): string | null {
+  if (route.kind !== 'found') return null;
+  const [from, to] = [route.origin, route.destination].map(({ city, name }) =>
+    speakable(city || name),
+  );
+  return `${from} to ${to}`;
+}
+
+/** `headingDeg` is 0 while the scope is north-up. Unknown parts are dropped. */
+export function calloutText(
+  sighting: Sighting,
+  route: RouteState,
+  headingDeg: number,
+  units: Units,
+): string {
+  const { aircraft } = sighting.track;
+  const { airline, flightNumber, type } = identify(aircraft);
+  // The position keeps an old track for the blip; only a current one is spoken.
+  const trackDeg =
+    aircraft.trackDeg === null ? null : sighting.position.trackDeg;
+  return [
+    emergencyOf(aircraft) ? 'Emergency aircraft' : 'Traffic',
+    `${spokenNumber(clockOf(sighting.bearingDeg, headingDeg))} o'clock`,
+    spokenDistance(sighting.distanceM, units),
+    trackDeg !== null && `${directionOf(trackDeg)}bound`,
+    aircraft.vertRateFpm !== null && trendOf(aircraft.vertRateFpm),
+    type && spokenType(type),
+    airline &&
+      flightNumber &&
+      `${speakable(airline.name)} flight ${spokenFlightNumber(flightNumber)}`,
+    spokenRoute(route),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

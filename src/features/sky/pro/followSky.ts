@@ -1,0 +1,35 @@
+import type { StoreApi } from 'zustand';
+import { activity } from '../../../device/activity';
+import type { Unwatch } from '../../../device/types';
+import { hush } from '../../callouts/voice';
+import { usePreferences } from '../../settings/usePreferences';
+import type { SkyState } from '../types';
+import { createAnnouncer } from './announce';
+import { trackFreeRoute } from './freeRoute';
+import { raiseAlerts } from './raiseAlerts';
+
+/** Runs the previews, alerts and speech on each new state of the sky. */
+export function followSky(store: StoreApi<SkyState>): Unwatch {
+  let isOnScreen = false;
+  const announce = createAnnouncer(() =>
+    isOnScreen ? store.getState() : null,
+  );
+  const unwatchers = [
+    store.subscribe((sky) => {
+      if (!isOnScreen) return;
+      trackFreeRoute(sky);
+      raiseAlerts(sky);
+      announce();
+    }),
+    usePreferences.subscribe(announce),
+    activity.watch((value) => {
+      isOnScreen = value;
+      if (!isOnScreen) hush();
+    }),
+  ];
+  return () => {
+    for (const unwatch of unwatchers) unwatch();
+    isOnScreen = false;
+    hush();
+  };
+}
