@@ -12,7 +12,8 @@ export const SPEECH_WORDING = {
   speed: 'Voice speed',
   test: 'Test voice',
   sample: "Traffic, two o'clock, twelve miles, southbound, level",
-  silentSwitch: 'No sound? Silent mode can mute callouts. Check the volume too.',
+  silentSwitch:
+    'No sound? Silent mode can mute callouts. Check the volume too.',
   failed: 'This device has no voice that could speak.',
 } as const;
 

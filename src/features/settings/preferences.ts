@@ -29,7 +29,11 @@ export const preferencesSchema = z.object({
   scopeCentre: z.enum(['aircraft', 'observer']).catch('aircraft'),
   units: z.enum(['imperial', 'metric']).catch('imperial'),
   speech: z.boolean().catch(false),
-  speechRate: z.number().min(SPEECH_RATES.slowest).max(SPEECH_RATES.fastest).catch(SPEECH_RATES.normal),
+  speechRate: z
+    .number()
+    .min(SPEECH_RATES.slowest)
+    .max(SPEECH_RATES.fastest)
+    .catch(SPEECH_RATES.normal),
   notableAlerts: z.boolean().catch(true),
   alwaysOn: z.boolean().catch(false),
   manualLocation: manualLocation.nullable().catch(null),

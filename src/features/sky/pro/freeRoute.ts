@@ -16,7 +16,8 @@ export function trackFreeRoute(sky: SkyState): void {
     useRouteHolder.setState(null);
   }
   const freebies = freebiesFor(sky.traffic.isDemo);
-  if (useEntitlement.getState().pro || freebies.getState().freeRouteUsed) return;
+  if (useEntitlement.getState().pro || freebies.getState().freeRouteUsed)
+    return;
   if (!focused || isUnderSheet(sky)) return;
   if (readRoute(focused).kind !== 'found') return;
   useRouteHolder.setState(focused.icao24);

@@ -57,5 +57,8 @@ export function raiseAlerts(sky: SkyState): void {
   }
   const isLocked = isLive && isWithheld && allowance === 0;
   const marks = alerts.map(({ sighting }) => sighting);
-  useAlerts.setState({ ...(alerts.length ? { alerts, marks } : NONE), isLocked });
+  useAlerts.setState({
+    ...(alerts.length ? { alerts, marks } : NONE),
+    isLocked,
+  });
 }
