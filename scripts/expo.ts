@@ -13,12 +13,13 @@ export function exportApp(
   platform: 'web' | 'ios' | 'android',
   folder: string,
 ): void {
-  execFileSync(
-    process.execPath,
-    [EXPO_CLI, 'export', '--platform', platform, '--output-dir', folder],
-    {
-      env: { ...process.env, ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const options = ['--platform', platform, '--output-dir', folder];
+  // The Hermes compiler has no build for Linux on Arm.
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    options.push('--no-bytecode');
+  }
+  execFileSync(process.execPath, [EXPO_CLI, 'export', ...options], {
+    env: { ...process.env, ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 }

@@ -1,0 +1,37 @@
+import { spawn } from 'node:child_process';
+import { EXPO_CLI, EXPO_ENV } from './expo';
+
+// The phone finds the backend on the host that it loaded the app from.
+const backend = spawn(
+  process.execPath,
+  ['--import', 'tsx', 'server/main.ts', '--api-only'],
+  {
+    env: { HOST: '0.0.0.0', ...process.env },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  },
+);
+const devServer = spawn(
+  process.execPath,
+  [EXPO_CLI, 'start', ...process.argv.slice(2)],
+  {
+    env: {
+      ...process.env,
+      ...EXPO_ENV,
+      EXPO_PUBLIC_DEV_API_PORT: process.env.PORT,
+    },
+    stdio: 'inherit',
+  },
+);
+
+function stopBoth(): void {
+  backend.kill();
+  devServer.kill();
+}
+
+for (const child of [backend, devServer]) {
+  child.on('exit', (code) => {
+    process.exitCode ||= code ?? 0;
+    stopBoth();
+  });
+}
+process.on('SIGINT', stopBoth).on('SIGTERM', stopBoth);
