@@ -5,18 +5,23 @@ import type { Hue } from '../design/tokens';
 import { usePalette } from '../design/usePalette';
 
 const SYMBOLS = {
+  aircraft: ['airplane', 'flight'],
   alert: ['exclamationmark.triangle.fill', 'warning'],
   arrow: ['arrow.up', 'arrow_upward'],
   check: ['checkmark', 'check'],
   close: ['xmark', 'close'],
+  compass: ['safari', 'explore'],
   link: ['arrow.up.right', 'arrow_outward'],
   location: ['location.fill', 'near_me'],
   lock: ['lock.fill', 'lock'],
   next: ['chevron.right', 'chevron_right'],
+  north: ['location.north.fill', 'navigation'],
+  observer: ['person.fill', 'person'],
   offline: ['wifi.slash', 'wifi_off'],
   previous: ['chevron.left', 'chevron_left'],
   settings: ['slider.horizontal.3', 'tune'],
   sound: ['speaker.wave.2.fill', 'volume_up'],
+  unzoom: ['arrow.counterclockwise', 'restart_alt'],
   sun: ['sun.max.fill', 'light_mode'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 

@@ -1,0 +1,94 @@
+import { RAD_PER_DEG, signedDeg } from '../../shared/geo/angles';
+import { type Dial, FOCUS_RING_PT } from './dial';
+import { poseAt } from './easing';
+import { apartPt, type Project } from './projection';
+import type { Member } from './roster';
+import type { MovingPoint, Point } from './types';
+
+export interface Blip extends MovingPoint {
+  readonly icao24: string;
+  readonly member: Member;
+  readonly pointingDeg: number | null;
+  /** Half the length of an airliner's silhouette. */
+  readonly sizePt: number;
+  /** Holds the silhouette and whatever frames it. */
+  readonly radiusPt: number;
+  readonly isFocus: boolean;
+  readonly isStale: boolean;
+  /** Of its fastest part, in points a second; Infinity while it catches up. */
+  readonly speed: number;
+}
+
+/** The lens now and a moment later, to tell how fast things cross the dial. */
+export interface Plotting {
+  readonly nowMs: number;
+  readonly project: Project;
+  readonly projectAhead: Project;
+}
+
+export const AHEAD_MS = 250;
+export const FRAME_PER_SIZE = 1.45;
+
+const LONGEST_STEP_PT = 1.45;
+const STALE_MS = 30_000;
+
+/** Silhouettes shrink as the sky fills, so that a crowd stays countable. */
+export function crowdSizePt(count: number, { markScale }: Dial): number {
+  const shrink = Math.min(1, Math.max(0.45, (12 / count) ** 0.26));
+  return Math.round(9.5 * shrink * markScale * 4) / 4;
+}
+
+export function moving(at: Point, ahead: Point): MovingPoint {
+  const perS = 1000 / AHEAD_MS;
+  return {
+    x: at.x,
+    y: at.y,
+    vx: (ahead.x - at.x) * perS,
+    vy: (ahead.y - at.y) * perS,
+  };
+}
+
+export function plotBlip(
+  member: Member,
+  { nowMs, project, projectAhead }: Plotting,
+  look: { dial: Dial; crowdPt: number; isFocus: boolean; isGrey: boolean },
+): Blip {
+  const { dial, crowdPt, isFocus, isGrey } = look;
+  const pose = poseAt(member.eased, nowMs);
+  const ahead = poseAt(member.eased, nowMs + AHEAD_MS);
+  const { x, y, vx, vy } = moving(project(pose), projectAhead(ahead));
+  const isFramed = member.standing !== 'ordinary';
+  const ownPt = isFramed ? 8 * dial.markScale : crowdPt;
+  const sizePt = isFocus && !isFramed ? 11 * dial.markScale : ownPt;
+  const turnDeg = signedDeg((ahead.pointingDeg ?? 0) - (pose.pointingDeg ?? 0));
+  const tipPt = Math.abs(turnDeg) * RAD_PER_DEG * sizePt;
+  return {
+    icao24: member.sighting.icao24,
+    member,
+    x,
+    y,
+    vx,
+    vy,
+    pointingDeg: pose.pointingDeg,
+    sizePt,
+    radiusPt: isFocus
+      ? FOCUS_RING_PT * dial.markScale
+      : sizePt * (isFramed ? FRAME_PER_SIZE : 1),
+    isFocus,
+    isStale: isGrey || nowMs - member.eased.track.fixAtMs > STALE_MS,
+    speed: Math.max(Math.sqrt(vx * vx + vy * vy), (tipPt * 1000) / AHEAD_MS),
+  };
+}
+
+/** A late draw or a corrected clock is made up in small steps, not one jump. */
+export function withoutJump(blip: Blip, was: Point | undefined): Blip {
+  if (!was) return blip;
+  const share = LONGEST_STEP_PT / apartPt(blip, was);
+  if (share >= 1) return blip;
+  return {
+    ...blip,
+    x: was.x + (blip.x - was.x) * share,
+    y: was.y + (blip.y - was.y) * share,
+    speed: Number.POSITIVE_INFINITY,
+  };
+}

@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import type { Dial } from '../dial';
+import type { DrawLoop } from '../drawLoop';
+import { useScopeGesture } from '../useScopeGesture';
+import { useTurn } from '../useTurn';
+import { Bezel } from './Bezel';
+import { Face } from './Face';
+import { Pin } from './Pin';
+import { OWN_LAYER, PIVOT, squareAround } from './pivot';
+import { Sweep } from './Sweep';
+
+interface InstrumentProps {
+  readonly dial: Dial;
+  readonly loop: DrawLoop;
+  readonly isHeadingUp: boolean;
+  readonly hasCompass: boolean;
+  readonly isSweeping: boolean;
+  readonly onPick: (icao24: string) => void;
+  readonly onZoom: (zoom: number) => void;
+}
+
+export const Instrument = memo(function Instrument({
+  dial,
+  loop,
+  isHeadingUp,
+  hasCompass,
+  isSweeping,
+  onPick,
+  onZoom,
+}: InstrumentProps): ReactElement {
+  const { sizePt, facePt } = dial;
+  const turn = useTurn(isHeadingUp, loop.turnTo);
+  const gesture = useScopeGesture({
+    lastFrame: loop.frames.getState,
+    upDeg: turn.upDeg,
+    onPick,
+    onZoom,
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        aria-hidden
+        collapsable={false}
+        testID="scope-dial"
+        className="rounded-full bg-well"
+        style={{ width: sizePt, height: sizePt, direction: 'ltr' }}
+      >
+        <View className="pointer-events-none absolute inset-0 overflow-hidden">
+          <Pin at={{ x: sizePt / 2, y: sizePt / 2 }}>
+            <View
+              className="rounded-full bg-panel"
+              style={squareAround(facePt)}
+            />
+            {isSweeping && <Sweep radiusPt={facePt} />}
+            <Animated.View
+              testID="scope-turning"
+              style={[PIVOT, OWN_LAYER, turn.dial]}
+            >
+              <Bezel dial={dial} upright={turn.upright} />
+              <Face
+                frames={loop.frames}
+                hasCompass={hasCompass}
+                upright={turn.upright}
+              />
+            </Animated.View>
+          </Pin>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+});

@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
+import type { Palette } from '../../../shared/design/tokens';
+import type { Layer } from '../drawing/layer';
+import { layersOf } from '../drawing/layers';
+import type { Plot } from '../plot';
+import { Canvas } from './Canvas';
+import { squareAround } from './pivot';
+
+const Paint = memo(function Paint(
+  layer: Layer & { readonly palette: Palette },
+): ReactElement {
+  const { d, fill, stroke, widthPt, dashPt, opacity = 1, palette } = layer;
+  // A path's own `opacity` would make Android draw it through a spare bitmap.
+  return (
+    <Path
+      testID={`scope-${layer.id}`}
+      d={d}
+      fill={fill ? palette[fill] : 'none'}
+      fillOpacity={opacity * (layer.fillOpacity ?? 1)}
+      stroke={stroke && palette[stroke]}
+      strokeOpacity={opacity}
+      strokeWidth={widthPt}
+      strokeLinejoin="round"
+      strokeLinecap={dashPt ? 'round' : 'butt'}
+      strokeDasharray={dashPt ? [0.01, dashPt] : undefined}
+    />
+  );
+});
+
+interface PictureProps {
+  readonly plot: Plot;
+  readonly palette: Palette;
+}
+
+export const Picture = memo(function Picture({
+  plot,
+  palette,
+}: PictureProps): ReactElement {
+  const radiusPt = plot.input.dial.sizePt / 2;
+  return (
+    <View style={squareAround(radiusPt)}>
+      <Canvas radiusPt={radiusPt}>
+        {layersOf(plot).map((layer) => (
+          <Paint key={layer.id} {...layer} palette={palette} />
+        ))}
+      </Canvas>
+    </View>
+  );
+});

@@ -1,0 +1,102 @@
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useCompassStatus } from '../../observer/useHeading';
+import { usePreferences } from '../../settings/usePreferences';
+import { dialOf, fitDial } from '../dial';
+import { createDrawLoop } from '../drawLoop';
+import type { ScopeSky } from '../types';
+import { northUpNote } from '../wording';
+import { Instrument } from './Instrument';
+import { Knobs } from './Knobs';
+import { SpokenList } from './SpokenList';
+
+interface ScopeProps extends ScopeSky {
+  readonly skyNowMs: () => number;
+  readonly isIdle: boolean;
+  /** False in the background, where nothing is drawn. */
+  readonly isActive: boolean;
+  readonly onPick: (icao24: string) => void;
+}
+
+export function Scope(props: ScopeProps): ReactElement {
+  const { viewpoint, inView, focused, marks, isGrey } = props;
+  const { skyNowMs, isIdle, isActive, onPick } = props;
+  const centre = usePreferences((state) => state.scopeCentre);
+  const units = usePreferences((state) => state.units);
+  const wantsHeading =
+    usePreferences((state) => state.orientation) === 'heading';
+  const compass = useCompassStatus();
+  const isMotionReduced = useReducedMotion();
+  const { fontScale } = useWindowDimensions();
+  const [box, setBox] = useState({ width: 0, height: 0 });
+  const [zoom, setZoom] = useState(1);
+  const [loop] = useState(createDrawLoop);
+
+  const hasNote = wantsHeading && compass.kind === 'unavailable';
+  const { sizePt, frame } = fitDial(box, hasNote);
+  const dial = useMemo(() => dialOf(sizePt, fontScale), [sizePt, fontScale]);
+  const isMeasured = dial.plotPt > 0;
+
+  useEffect(() => {
+    if (!isActive || !isMeasured) return;
+    const sky = { viewpoint, inView, focused, marks, isGrey };
+    const view = { dial, centre, units, zoom, isMotionReduced };
+    return loop.run({ ...sky, ...view }, skyNowMs);
+  }, [
+    loop,
+    skyNowMs,
+    isActive,
+    isMeasured,
+    viewpoint,
+    inView,
+    focused,
+    marks,
+    isGrey,
+    dial,
+    centre,
+    units,
+    zoom,
+    isMotionReduced,
+  ]);
+
+  return (
+    <View
+      testID="scope"
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
+    >
+      <SpokenList {...{ inView, marks, focused, units, onPick }} />
+      {isMeasured && (
+        <View className="absolute items-center" style={frame}>
+          <Instrument
+            dial={dial}
+            loop={loop}
+            isHeadingUp={wantsHeading && compass.kind === 'live'}
+            hasCompass={compass.kind === 'live'}
+            isSweeping={isIdle && isActive}
+            onPick={onPick}
+            onZoom={setZoom}
+          />
+          <Knobs
+            scale={Math.min(1.3, Math.max(1, dial.markScale))}
+            isZoomed={zoom !== 1}
+            onZoom={setZoom}
+          />
+          {hasNote && (
+            <View className="pointer-events-none absolute inset-x-[68px] bottom-0 items-center">
+              <Text
+                role="status"
+                testID="scope-note"
+                maxFontSizeMultiplier={1.3}
+                className="overflow-hidden rounded-[10px] bg-page px-2 text-center font-plain text-[12px] text-pencil leading-[15px]"
+              >
+                {northUpNote(compass.why)}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

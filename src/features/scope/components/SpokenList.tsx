@@ -1,0 +1,84 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Units } from '../../../shared/units';
+import { isTappable } from '../touch';
+import type { ScopeSky } from '../types';
+import { fartherLine, SCOPE_WORDS, spokenRow } from '../wording';
+
+interface RowProps {
+  readonly icao24: string;
+  readonly words: string;
+  readonly isFocus: boolean;
+  readonly onPick: ((icao24: string) => void) | null;
+}
+
+const Row = memo(function Row({
+  icao24,
+  words,
+  isFocus,
+  onPick,
+}: RowProps): ReactElement {
+  const pick = (): void => onPick?.(icao24);
+  return (
+    <Pressable
+      role="button"
+      aria-label={isFocus ? `${words}, ${SCOPE_WORDS.inFocus}` : words}
+      className="flex-1"
+      disabled={!onPick}
+      tabIndex={-1}
+      onAccessibilityTap={pick}
+      onPress={pick}
+    />
+  );
+});
+
+interface SpokenListProps
+  extends Pick<ScopeSky, 'inView' | 'marks' | 'focused'> {
+  readonly units: Units;
+  readonly onPick: (icao24: string) => void;
+}
+
+/** Nobody listens further down; stepping the focus reaches the rest. */
+const MOST_ROWS = 20;
+
+/** Clear bands behind the dial: VoiceOver skips views without size or opacity. */
+export function SpokenList({
+  inView,
+  marks,
+  focused,
+  units,
+  onPick,
+}: SpokenListProps): ReactElement {
+  const listed = [...inView.slice(0, MOST_ROWS), ...marks.slice(0, MOST_ROWS)];
+  const unlisted = inView.length - MOST_ROWS;
+  return (
+    <View
+      role="group"
+      aria-label={listed.length > 0 ? SCOPE_WORDS.list : SCOPE_WORDS.empty}
+      accessible={listed.length === 0}
+      testID="scope-list"
+      className="pointer-events-none absolute inset-0"
+    >
+      {listed.map((sighting) => {
+        const isOutOfView = marks.includes(sighting);
+        return (
+          <Row
+            key={sighting.icao24}
+            icao24={sighting.icao24}
+            words={spokenRow(sighting, isOutOfView, units)}
+            isFocus={sighting.icao24 === focused?.icao24}
+            onPick={isTappable(sighting, isOutOfView) ? onPick : null}
+          />
+        );
+      })}
+      {unlisted > 0 && (
+        <Row
+          icao24=""
+          words={fartherLine(unlisted)}
+          isFocus={false}
+          onPick={null}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Hue } from '../../../shared/design/tokens';
+import type { Blip } from '../blips';
+import type { Dial } from '../dial';
+import type { Standing } from '../roster';
+import type { Layer } from './layer';
+import { FRAMES, SILHOUETTES } from './outlines';
+import { circlePath, outlinePath } from './paths';
+
+const HUES: Readonly<Record<Standing, Hue>> = {
+  ordinary: 'print',
+  military: 'military',
+  special: 'special',
+  emergency: 'amber-print',
+};
+
+const FADE_STEPS = 5;
+
+export function hueOf({ member: { standing }, isFocus, isStale }: Blip): Hue {
+  if (isStale) return 'stale';
+  return isFocus && standing === 'ordinary' ? 'beacon' : HUES[standing];
+}
+
+function fadeOf({ member }: Blip): number {
+  return Math.ceil(member.opacity * FADE_STEPS) / FADE_STEPS;
+}
+
+function bodyPath(blip: Blip): string {
+  const { member, pointingDeg, sizePt } = blip;
+  const shape = member.isOutOfView ? 'unknown' : member.identity.shape;
+  // An arrowhead would claim a direction that nobody broadcast.
+  if (shape === 'unknown' && pointingDeg === null) {
+    return circlePath(blip, sizePt * 0.4);
+  }
+  return outlinePath(SILHOUETTES[shape], blip, pointingDeg ?? 0, sizePt);
+}
+
+function paintOf(blip: Blip): string {
+  const { standing, isOutOfView, opacity } = blip.member;
+  const isPlain = standing === 'ordinary' && opacity === 1 && !isOutOfView;
+  return isPlain
+    ? hueOf(blip)
+    : `${standing}-${hueOf(blip)}-${isOutOfView ? 'hollow' : 'solid'}-${fadeOf(blip)}`;
+}
+
+function groupLayers(
+  id: string,
+  group: [Blip, ...Blip[]],
+  dial: Dial,
+): Layer[] {
+  const [first] = group;
+  const { standing, isOutOfView } = first.member;
+  const hue = hueOf(first);
+  const opacity = fadeOf(first);
+  const widthPt = 1.2 * dial.markScale;
+  const isAmber = hue === 'amber-print' && !isOutOfView;
+  const d = group.map(bodyPath).join('');
+  const bodies: Layer = isOutOfView
+    ? { id, d, stroke: hue, widthPt, opacity }
+    : { id, d, fill: isAmber ? 'on-amber' : hue, opacity };
+  if (standing === 'ordinary') return [bodies];
+  const framePath = (blip: Blip): string =>
+    outlinePath(FRAMES[standing], blip, blip.pointingDeg ?? 0, blip.sizePt);
+  const frames: Layer = {
+    id: `${id}-frame`,
+    d: group.map(framePath).join(''),
+    fill: isAmber ? 'amber' : 'panel',
+    fillOpacity: isAmber ? 1 : 0.85,
+    stroke: hue,
+    widthPt,
+    opacity,
+  };
+  return [frames, bodies];
+}
+
+const STACK = Object.keys(HUES);
+
+/** A few paths for any number of blips: one for each paint in use. */
+export function blipLayers(blips: readonly Blip[], dial: Dial): Layer[] {
+  const groups = new Map<string, [Blip, ...Blip[]]>();
+  for (const blip of blips) {
+    const paint = paintOf(blip);
+    const group = groups.get(paint);
+    if (group) group.push(blip);
+    else groups.set(paint, [blip]);
+  }
+  const height = ({ member }: Blip): number => STACK.indexOf(member.standing);
+  return [...groups]
+    .sort(([, [a]], [, [b]]) => height(a) - height(b))
+    .flatMap(([paint, group]) => {
+      const id = `${group[0].isFocus ? 'focus' : 'blips'}-${paint}`;
+      return groupLayers(id, group, dial);
+    });
+}

@@ -1,0 +1,34 @@
+import type { Units } from '../../shared/units';
+import type { Preferences } from '../settings/preferences';
+import type { Sighting, Viewpoint } from '../visibility/types';
+import type { Dial } from './dial';
+
+/** Points from the dial's centre with north up: x to the east, y to the south. */
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface MovingPoint extends Point {
+  /** Points a second. */
+  readonly vx: number;
+  readonly vy: number;
+}
+
+export interface ScopeSky {
+  readonly viewpoint: Viewpoint;
+  readonly inView: readonly Sighting[];
+  readonly focused: Sighting | null;
+  /** Out of view but worth showing: emergencies and notable inbounds. */
+  readonly marks: readonly Sighting[];
+  readonly isGrey: boolean;
+}
+
+export interface ScopeInput extends ScopeSky {
+  readonly dial: Dial;
+  readonly centre: Preferences['scopeCentre'];
+  readonly units: Units;
+  /** How much more the centre is stretched than the preset stretches it. */
+  readonly zoom: number;
+  readonly isMotionReduced: boolean;
+}
