@@ -1,0 +1,137 @@
+import { expect, test, vi } from 'vitest';
+import { AIRLINER, INBOUND, launch } from './testing/rig';
+
+const EASY = { icao24: '400b02', callsign: 'EZY22', distanceM: 5000 };
+const RYAN = { icao24: '400b03', callsign: 'RYR33', distanceM: 7000 };
+
+async function listening(settings = {}) {
+  const app = await launch({
+    pro: true,
+    settings: { speech: true, ...settings },
+  });
+  app.setFlights([AIRLINER, EASY, RYAN]);
+  const pick = ({ icao24 }) => app.send({ kind: 'pick', icao24 });
+  return { ...app, pick, phrases: app.speaker.phrases };
+}
+
+test('a focus is spoken once, at the stored rate', async () => {
+  const app = await listening({ speechRate: 0.65 });
+  await app.run(60);
+  expect(app.phrases).toMatchObject([{ rate: 0.65 }]);
+});
+
+test('nothing is spoken without Pro', async () => {
+  const app = await launch({ settings: { speech: true } });
+  app.setFlights([{ ...AIRLINER, squawk: '7700' }, INBOUND]);
+  await app.run(20);
+  expect(app.said()).toEqual([]);
+});
+
+test('there is no queue: only the latest focus is spoken', async () => {
+  const app = await listening();
+  await app.run(2);
+  app.pick(EASY);
+  await app.run(2);
+  app.pick(RYAN);
+  await app.run(40);
+  expect(app.said()).toHaveLength(2);
+  expect(app.said()[1]).toContain('thirty three');
+  expect(app.phrases[1].startMs - app.phrases[0].startMs).toBe(8000);
+});
+
+test('a waiting alert goes before the latest focus', async () => {
+  const app = await listening();
+  await app.run(2);
+  app.pick(EASY);
+  app.setFlights([AIRLINER, EASY, INBOUND]);
+  await app.run(30);
+  expect(app.said().slice(1)).toEqual([
+    expect.stringMatching(/^Notable inbound, look northwest, a heavy /),
+    expect.stringContaining('twenty two'),
+  ]);
+});
+
+test.each([
+  ['another aircraft', EASY],
+  ['the aircraft in focus', AIRLINER],
+])('a new emergency on %s interrupts', async (_name, { icao24 }) => {
+  const app = await listening();
+  await app.run(2);
+  app.amend(icao24, { squawk: '7700' });
+  await app.run(30);
+  expect(app.phrases).toMatchObject([
+    { end: { kind: 'stopped' } },
+    { text: expect.stringMatching(/^Emergency aircraft, twelve o'clock/) },
+  ]);
+});
+
+test.each([
+  ['in focus', AIRLINER],
+  ['not in focus', EASY],
+])('case 9: a flickering code %s is announced once', async (_name, flight) => {
+  const app = await listening();
+  for (const squawk of ['3500', '7500', '3500', '7500', '3500', '7500']) {
+    app.amend(flight.icao24, { squawk });
+    await app.run(15);
+  }
+  const emergencies = app.said().filter((text) => /^Emergency/.test(text));
+  expect(emergencies).toHaveLength(1);
+  expect(app.said().join()).not.toMatch(/hijack/i);
+});
+
+test('case 10: only a real emergency is announced as one', async () => {
+  const app = await listening();
+  for (const squawk of ['1200', '7601', '7777']) {
+    app.amend(AIRLINER.icao24, { squawk });
+    await app.run(10);
+  }
+  expect(app.said().join()).not.toContain('Emergency');
+  app.amend(AIRLINER.icao24, { squawk: '1234', emergency: 'minfuel' });
+  await app.run(1);
+  expect(app.said().at(-1)).toMatch(/^Emergency aircraft/);
+});
+
+test('a slow route is waited for 1.5 s and no longer', async () => {
+  const app = await listening();
+  app.world.lookUp = () => new Promise(vi.fn());
+  const focusedAtMs = Date.now();
+  await app.run(5);
+  expect(app.phrases).toMatchObject([{ startMs: focusedAtMs + 1500 }]);
+});
+
+test.each(['failed', null])(
+  'an engine that ends with %s does not silence later callouts',
+  async (ending) => {
+    const app = await listening();
+    app.speaker.setEnding(ending);
+    await app.run(2);
+    app.pick(EASY);
+    await app.run(30);
+    expect(app.said()).toHaveLength(2);
+  },
+);
+
+test('an outage raises no callout until it ends', async () => {
+  const app = await listening();
+  await app.run(10);
+  app.world.isFeedDown = true;
+  await app.run(1);
+  app.pick(EASY);
+  await app.run(20);
+  expect(app.said()).toHaveLength(1);
+  app.world.isFeedDown = false;
+  await app.run(3);
+  expect(app.said()).toHaveLength(2);
+});
+
+test.each([
+  ['speech off', (app) => app.usePreferences.setState({ speech: false })],
+  ['the background', (app) => app.activity.set(false)],
+])('%s cuts the voice off', async (_name, act) => {
+  const app = await listening();
+  await app.run(2);
+  act(app);
+  app.pick(EASY);
+  await app.run(20);
+  expect(app.phrases).toMatchObject([{ end: { kind: 'stopped' } }]);
+});

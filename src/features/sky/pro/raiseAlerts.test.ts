@@ -1,0 +1,125 @@
+import { expect, test } from 'vitest';
+import { alertDetail, alertLine } from '../../alerts/wording';
+import { HOUR_S, INBOUND, launch, MINUTE_S } from './testing/rig';
+
+const SECOND = { ...INBOUND, icao24: 'ae5678', distanceM: 90_000 };
+
+async function watching(flights, options = { pro: true }) {
+  const app = await launch(options);
+  app.setFlights(flights);
+  await app.run(5);
+  return app;
+}
+
+test('the alert says where to look, and truly when', async () => {
+  const app = await watching([INBOUND]);
+  const [alert] = app.useAlerts.getState().alerts;
+  expect(alertLine(alert)).toBe('Notable inbound, look northwest');
+  expect(alertDetail(alert)).toBe('C-17 · in view in 4 min');
+  await app.run(alert.inS - 3);
+  expect(app.alerted()).toEqual([INBOUND.icao24]);
+  await app.run(6);
+  expect(app.alerted()).toEqual([]);
+  expect(app.sky.getState().focused.icao24).toBe(INBOUND.icao24);
+});
+
+test.each([
+  ['special interest', { dbFlags: 2 }, 1],
+  ['operator-tagged', { dbFlags: 0, callsign: 'POLICE21' }, 1],
+  ['just within twice the range', { distanceM: 119_000 }, 1],
+  ['passing wide but in view', { trackDeg: 155 }, 1],
+  ['in a privacy programme', { dbFlags: 12, typeCode: 'A320' }, 0],
+  ['beyond twice the range', { distanceM: 125_000 }, 0],
+  ['already in view', { distanceM: 20_000 }, 0],
+  ['flying away', { trackDeg: 315 }, 0],
+  ['passing too wide', { trackDeg: 175 }, 0],
+  ['landing short', { altBaroFt: 3000, vertRateFpm: -1500 }, 0],
+  ['on the ground', { onGround: true }, 0],
+  ['hovering', { groundSpeedKt: 0 }, 0],
+  ['without a track', { trackDeg: null }, 0],
+  ['without a height', { altBaroFt: null }, 0],
+])('an aircraft %s', async (_name, changes, count) => {
+  const app = await watching([{ ...INBOUND, ...changes }]);
+  expect(app.alerted()).toHaveLength(count);
+});
+
+test('check 8: once in 30 min, across a restart', async () => {
+  const first = await watching([INBOUND]);
+  expect(first.alerted()).toHaveLength(1);
+  first.quit();
+  await first.pass(29 * MINUTE_S);
+  const app = await watching([INBOUND], { pro: true, isRestart: true });
+  expect(app.alerted()).toEqual([]);
+  await app.run(MINUTE_S);
+  expect(app.alerted()).toHaveLength(1);
+});
+
+test('a wobble keeps the alert, and a turn away ends it for good', async () => {
+  const app = await watching([INBOUND]);
+  const turn = async (trackDeg, forS) => {
+    app.amend(INBOUND.icao24, { trackDeg });
+    await app.run(forS);
+    return app.alerted().length;
+  };
+  expect(await turn(175, 5)).toBe(1);
+  expect(await turn(315, 30)).toBe(0);
+  expect(await turn(135, 30)).toBe(0);
+});
+
+test('the free alert stays with one aircraft, and the next is locked', async () => {
+  const app = await watching([SECOND, INBOUND], {});
+  expect(app.useFreebies.getState().freeAlertUsed).toBe(true);
+  await app.run(MINUTE_S);
+  expect(app.alerted()).toEqual([INBOUND.icao24]);
+  expect(app.useAlerts.getState().isLocked).toBe(true);
+  expect(app.alertAllowance(false)).toBe(0);
+  await app.buy('lifetime');
+  await app.run(1);
+  expect(app.alerted()).toEqual([INBOUND.icao24, SECOND.icao24]);
+});
+
+test.each([
+  ['under a sheet', (app) => app.send({ kind: 'sheet', isOpen: true })],
+  ['in the background', (app) => app.activity.set(false)],
+  [
+    'switched off',
+    (app) => app.usePreferences.setState({ notableAlerts: false }),
+  ],
+])('the free alert is not spent %s', async (_name, act) => {
+  const app = await launch();
+  act(app);
+  app.setFlights([INBOUND]);
+  await app.run(10);
+  expect(app.useFreebies.getState().freeAlertUsed).toBe(false);
+  expect(app.alerted()).toEqual([]);
+});
+
+test('an outage raises no alert', async () => {
+  const app = await watching([{ ...INBOUND, distanceM: 121_000 }]);
+  app.world.isFeedDown = true;
+  await app.run(20);
+  expect(app.sky.getState().sightings[0].distanceM).toBeLessThan(120_000);
+  expect(app.alerted()).toEqual([]);
+});
+
+test('demo traffic alerts, but spends and records nothing', async () => {
+  const app = await launch();
+  app.world.isDemo = true;
+  app.setFlights([INBOUND]);
+  await app.run(5);
+  expect(app.alerted()).toHaveLength(1);
+  expect(app.useFreebies.getState().freeAlertUsed).toBe(false);
+  expect(app.useAlertRecords.getState().records).toEqual([]);
+});
+
+test('case 16: alert records stop growing over 72 h', async () => {
+  const app = await launch({ pro: true });
+  const sizes = new Set();
+  for (let n = 0; n < (72 * HOUR_S) / 30; n++) {
+    app.setFlights([{ ...INBOUND, icao24: (0xae0000 + n).toString(16) }]);
+    await app.run(30, 30, 30);
+    sizes.add(app.useAlertRecords.getState().records.length);
+  }
+  expect(Math.max(...sizes)).toBe(60);
+  expect(app.alerted().length).toBeLessThan(4);
+});
