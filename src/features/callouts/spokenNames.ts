@@ -11,7 +11,7 @@ export function speakable(name: string): string {
     .replace(COMPANY_SUFFIX, '')
     .replace(/&/g, ' and ')
     .replace(/\d+/g, (digits) => ` ${spokenNumber(Number(digits))} `)
-    .replace(/[-–/\\.!+_"\s]+/g, ' ')
+    .replace(/[^\p{L}\p{M}']+/gu, ' ')
     .trim();
 }
 
