@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { Press } from '../../../shared/components/Press';
+import { Words } from '../../../shared/components/Words';
+import { usePalette } from '../../../shared/design/usePalette';
+import { type Octant, POINTS, RAD_PER_DEG } from '../../../shared/geo/angles';
+import { FacingMark } from './FacingMark';
+import { OCTANTS, type Sectors } from './viewEditing';
+
+interface ViewDialProps {
+  readonly sectors: Sectors;
+  readonly labelOf: (octant: Octant) => string;
+  readonly onPress: (octant: Octant) => void;
+}
+
+// The dial is the sky from below: its rim is the horizon, its hub the zenith.
+const RIM_PT = 120;
+const SKYLINE_PT = 100;
+const TARGET_RING_PT = 82;
+const TARGET_PT = 57;
+const HUB_PT = 30;
+
+/** North's sector, from the rim in to `innerPt`. */
+function wedge(innerPt: number): string {
+  const corner = (radiusPt: number, side: number): string =>
+    `${side * radiusPt * Math.sin(Math.PI / 8)} ${-radiusPt * Math.cos(Math.PI / 8)}`;
+  return `M${corner(RIM_PT, -1)}A${RIM_PT} ${RIM_PT} 0 0 1 ${corner(RIM_PT, 1)}L${corner(innerPt, 1)}A${innerPt} ${innerPt} 0 0 0 ${corner(innerPt, -1)}Z`;
+}
+
+const WHOLE = wedge(HUB_PT);
+const HIDDEN = { open: null, partly: wedge(SKYLINE_PT), blocked: WHOLE };
+
+function targetBox(octant: Octant): Record<string, number> {
+  const angle = octant * 45 * RAD_PER_DEG;
+  const middlePt = RIM_PT - TARGET_PT / 2;
+  return {
+    left: middlePt + TARGET_RING_PT * Math.sin(angle),
+    top: middlePt - TARGET_RING_PT * Math.cos(angle),
+    width: TARGET_PT,
+    height: TARGET_PT,
+  };
+}
+
+export function ViewDial({
+  sectors,
+  labelOf,
+  onPress,
+}: ViewDialProps): ReactElement {
+  const palette = usePalette();
+  const sizePt = 2 * RIM_PT;
+  return (
+    <View className="self-center" testID="view-dial">
+      <Svg
+        width={sizePt}
+        height={sizePt}
+        viewBox={`${-RIM_PT} ${-RIM_PT} ${sizePt} ${sizePt}`}
+        aria-hidden
+      >
+        {OCTANTS.map((octant) => {
+          const hidden = HIDDEN[sectors[octant] ?? 'open'];
+          return (
+            <G key={octant} transform={`rotate(${octant * 45})`}>
+              <Path d={WHOLE} fill={palette.well} />
+              {hidden && <Path d={hidden} fill={palette.pencil} />}
+              <Path
+                d={WHOLE}
+                fill="none"
+                stroke={palette.panel}
+                strokeWidth={3}
+              />
+            </G>
+          );
+        })}
+      </Svg>
+      <FacingMark />
+      {OCTANTS.map((octant) => (
+        <Press
+          key={octant}
+          aria-label={labelOf(octant)}
+          className="absolute items-center rounded-full"
+          style={targetBox(octant)}
+          onPress={() => onPress(octant)}
+          testID={`view-${POINTS[octant]}`}
+        >
+          <Words
+            size="control"
+            hue={sectors[octant] === 'blocked' ? 'page' : 'print'}
+            maxFontSizeMultiplier={1.5}
+          >
+            {POINTS[octant]}
+          </Words>
+        </Press>
+      ))}
+    </View>
+  );
+}
