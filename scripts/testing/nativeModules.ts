@@ -1,0 +1,23 @@
+// The router's test library swaps in Reanimated's mock, which lacks hooks we use.
+jest.mock('react-native-reanimated/mock', () =>
+  jest.requireActual('react-native-reanimated'),
+);
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('../../src/shared/storage/testing/fakeDisk'),
+);
+
+jest.mock('expo-location', () =>
+  jest.requireActual('../../src/device/testing/fakeExpoLocation'),
+);
+
+jest.mock('expo-screen-orientation', () =>
+  jest.requireActual('../../src/device/testing/fakeScreenOrientation'),
+);
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: jest.fn() }),
+}));
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
