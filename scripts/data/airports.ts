@@ -100,10 +100,11 @@ function corrected(drafts: Map<string, Draft>): Map<string, Draft> {
   return drafts;
 }
 
-/** Cities are spoken, so all that follows a bracket, comma or slash goes. */
+/** Cities are spoken, so brackets, second names and state codes go. */
 function cityOf({ city, name }: Draft): string {
-  const place = city || name.replace(/( International)? Air\w* ?\w*$/, '');
-  return place.replace(/\s*[(,/].*/, '');
+  return (city || name)
+    .replace(/\s*[(,/].*/, '')
+    .replace(/ (International|Airport|Airfield|Air Base|[A-Z]{2}$).*/, '');
 }
 
 export function buildAirports(): Record<string, (string | number)[]> {

@@ -9,16 +9,25 @@ const ruleRow = z.object({
   /** Matches the whole field, in capitals and without hyphens. */
   pattern: z.string().min(1),
   field: z.enum(FIELDS),
+  /** Needed wherever private owners hold marks in the same series. */
+  types: z.string(),
   operator: z.enum(OPERATORS),
 });
 
-export function buildOperatorRules(): z.infer<typeof ruleRow>[] {
+type Rule = z.infer<typeof ruleRow>;
+
+/** The app tests each against the field, a space and the type code. */
+function withTypes({ pattern, types }: Rule): string {
+  return `(?:${pattern}) (?:${types.replaceAll(' ', '|') || '.*'})`;
+}
+
+export function buildOperatorRules(): Omit<Rule, 'types'>[] {
   const rules = readTable('operatorRules', ruleRow);
   return FIELDS.flatMap((field) =>
     OPERATORS.flatMap((operator) => {
       const patterns = rules
         .filter((rule) => rule.field === field && rule.operator === operator)
-        .map(({ pattern }) => pattern);
+        .map(withTypes);
       const { source } = new RegExp(`^(?:${patterns.join('|')})$`);
       return patterns.length > 0 ? [{ field, operator, pattern: source }] : [];
     }),

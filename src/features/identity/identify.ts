@@ -47,11 +47,10 @@ function workOut(aircraft: Broadcast): Identity {
   const painted = aircraft.registration?.trim() || null;
   const registration = painted && compact(painted);
   const naming =
-    callsign && callsign !== registration
-      ? (nameFlight(callsign) ?? nameOnly(callsign))
-      : nameOnly(painted ?? icao24.replace('~', '').toUpperCase());
+    (callsign && callsign !== registration ? nameFlight(callsign) : null) ??
+    nameOnly(callsign ?? painted ?? icao24.replace('~', '').toUpperCase());
   const type = typeByCode(typeCode);
-  const operator = operatorOf({ icao24, registration, callsign });
+  const operator = operatorOf({ icao24, registration, callsign, typeCode });
   // A home receiver has no aircraft database, and so sets no flags.
   const isUnlisted = !registration && !typeCode;
   const isMilitary =

@@ -8,9 +8,9 @@ interface Marks {
   readonly icao24: string;
   readonly registration: string | null;
   readonly callsign: string | null;
+  readonly typeCode: string | null;
 }
 
-// One pattern for each field and operator, compiled by the engine on first use.
 const RULES = rules.map(({ field, operator, pattern }) => ({
   field: field as 'registration' | 'callsign',
   operator: operator as Operator,
@@ -24,7 +24,7 @@ export function operatorOf(
   const listed = findRow(byAddress, marks.icao24)?.[1];
   if (listed) return listed as Operator;
   const rule = RULES.find(({ field, pattern }) =>
-    pattern.test(marks[field] ?? ''),
+    pattern.test(`${marks[field] ?? ''} ${marks.typeCode ?? ''}`),
   );
   return rule?.operator ?? null;
 }

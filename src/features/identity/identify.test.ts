@@ -1,0 +1,120 @@
+import { expect, test } from 'vitest';
+import { identify } from './identify';
+
+const A = {
+  icao24: '400a1b',
+  callsign: 'BAW117',
+  registration: null,
+  typeCode: 'A320',
+  category: 'A3',
+  dbFlags: 0,
+};
+const NO_FLIGHT = { airline: null, flightNumber: null, routeCallsign: null };
+
+const named = (changes) => identify({ ...A, ...changes });
+
+test('an all-digit flight shows as on the ticket', () => {
+  expect(named({ callsign: 'BAW0117' })).toMatchObject({
+    title: 'BA 117',
+    label: 'BAW0117',
+    airline: { name: 'British Airways', callsignWord: 'SPEEDBIRD' },
+    flightNumber: '117',
+    routeCallsign: 'BAW117',
+    isNotable: false,
+  });
+});
+
+test.each([
+  ['EZY97TR', 'easyJet', '97TR'],
+  ['EJA412', 'NetJets', '412'],
+])('%s is on no ticket, so it shows as sent', (callsign, name, number) => {
+  expect(named({ callsign })).toMatchObject({
+    title: callsign,
+    airline: { name },
+    flightNumber: number,
+  });
+});
+
+test('an unknown airline keeps its callsign, type and badges', () => {
+  expect(named({ callsign: 'QQZ123', dbFlags: 1 })).toMatchObject({
+    ...NO_FLIGHT,
+    title: 'QQZ123',
+    type: { name: 'Airbus A320' },
+    isMilitary: true,
+  });
+});
+
+test.each([
+  ['N2345X', null],
+  ['DLHAB', 'D-LHAB'],
+  ['DLHAB', null],
+  ['SAS123', 'SAS-123'],
+])('case 3: %s, registered %s, is no airline', (callsign, registration) => {
+  expect(named({ callsign, registration })).toMatchObject({
+    ...NO_FLIGHT,
+    title: callsign,
+  });
+});
+
+test('case 4: a padded callsign is trimmed before any look-up', () => {
+  expect(named({ callsign: 'BAW117  ', registration: 'G-TEST' })).toMatchObject(
+    { title: 'BA 117', callsign: 'BAW117', routeCallsign: 'BAW117' },
+  );
+});
+
+test.each(['00000000', 'N', '        ', '@@@@@@@@', null])(
+  'case 4: %j gives way to the registration, or else the address',
+  (callsign) => {
+    expect(named({ callsign, registration: 'G-TEST' })).toMatchObject({
+      ...NO_FLIGHT,
+      title: 'G-TEST',
+      label: 'G-TEST',
+      callsign: null,
+    });
+    expect(named({ callsign }).title).toBe('400A1B');
+    expect(named({ callsign, icao24: '~2a01bc' }).title).toBe('2A01BC');
+  },
+);
+
+test.each([
+  [1, true, false],
+  [2, false, true],
+  [3, true, true],
+  [12, false, false],
+])('flags %i: military %s, special %s', (dbFlags, isMilitary, isSpecial) => {
+  const isNotable = isMilitary || isSpecial;
+  expect(named({ dbFlags })).toMatchObject({
+    isMilitary,
+    isSpecial,
+    isNotable,
+  });
+});
+
+test.each(['A124', 'A337', 'SPIT', 'SHIP'])('%s is special unflagged', (code) =>
+  expect(named({ typeCode: code }).isSpecial).toBe(true),
+);
+
+test('an operator makes an aircraft notable', () => {
+  expect(named({ callsign: null, registration: 'G-POLA' })).toMatchObject({
+    operator: 'Police',
+    isNotable: true,
+  });
+});
+
+test('a military address counts only where the feed knows nothing', () => {
+  expect(named({ icao24: 'ae1234', typeCode: null }).isMilitary).toBe(true);
+  expect(named({ icao24: 'ae1234' }).isMilitary).toBe(false);
+  expect(named({ icao24: '~ae1234', typeCode: null }).isMilitary).toBe(false);
+});
+
+test('an aircraft keeps its identity until what it sends changes', () => {
+  const first = named({});
+  expect(named({ lat: 52 })).toBe(first);
+  expect(named({ callsign: 'BAW118' }).title).toBe('BA 118');
+});
+
+test('case 16: aircraft long gone are forgotten', () => {
+  const first = named({});
+  for (let at = 0; at < 5000; at++) named({ icao24: String(100_000 + at) });
+  expect(named({})).not.toBe(first);
+});
