@@ -34,11 +34,16 @@ export function draftOf(saved: LatLon | null): Draft {
     : { lat: '', lon: '', elevation: null };
 }
 
+function isOneKeyApart(one: string, other: string): boolean {
+  const [short, long] = one.length < other.length ? [one, other] : [other, one];
+  let at = 0;
+  while (at < short.length && short[at] === long[at]) at++;
+  return short.slice(at) === long.slice(at + 1);
+}
+
 /** A pasted pair fills both fields; one being typed is left to finish. */
 export function withCoordinate(draft: Draft, axis: Axis, text: string): Draft {
-  const isKeystroke =
-    Math.abs(text.length - draft[axis].length) === 1 &&
-    (text.startsWith(draft[axis]) || draft[axis].startsWith(text));
+  const isKeystroke = isOneKeyApart(text, draft[axis]);
   return { ...draft, [axis]: text, ...(!isKeystroke && splitPair(text)) };
 }
 

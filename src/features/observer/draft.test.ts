@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { draftOf, readDraft, withCoordinate, withPairSpread } from './draft';
+
+const EMPTY = draftOf(null);
+const DENVER = { lat: 39.74, lon: -104.99, altM: 1609.3 };
+
+test('case 13: empty is not 0, and each message names its field', () => {
+  const { place, faults } = readDraft(
+    { ...EMPTY, lat: '51.47x' },
+    null,
+    'metric',
+  );
+  expect(place).toBeNull();
+  expect(faults.lat).toMatch(/^Latitude must be a number/);
+  expect(faults.lon).toMatch(/^Longitude is empty/);
+});
+
+test.each(['lat', 'lon'])('a pair pasted into %s fills both', (axis) => {
+  const draft = withCoordinate(draftOf(DENVER), axis, '51.47, -0.45');
+  expect(draft).toMatchObject({ lat: '51.47', lon: '-0.45' });
+});
+
+test('a pair being typed is spread only when the field is left', () => {
+  let draft = EMPTY;
+  for (const key of '51.47, -0.45') {
+    draft = withCoordinate(draft, 'lat', draft.lat + key);
+  }
+  expect(draft).toMatchObject({ lat: '51.47, -0.45', lon: '' });
+  expect(withPairSpread(draft)).toMatchObject({ lat: '51.47', lon: '-0.45' });
+});
+
+test('a slip of the space bar never overwrites the other field', () => {
+  const draft = { ...EMPTY, lat: '51 47', lon: '-0.45' };
+  expect(withPairSpread(draft)).toEqual(draft);
+  const inserted = withCoordinate({ ...draft, lat: '5147' }, 'lat', '51 47');
+  expect(inserted).toEqual(draft);
+});
+
+test('a saved elevation stays with its place and no other', () => {
+  const draft = draftOf(DENVER);
+  const altOf = (changes) =>
+    readDraft({ ...draft, ...changes }, DENVER, 'imperial').altM;
+  expect(altOf({})).toBe(1609.3);
+  expect(altOf({ lat: '51.47' })).toBeNull();
+  expect(altOf({ elevation: '' })).toBeNull();
+});
+
+test.each([
+  ['5,280', 'imperial', 1609.344],
+  ['1.609', 'metric', 1609],
+  ['1 609,5', 'metric', 1609.5],
+  ['25 m', 'imperial', 25],
+  ['100ft', 'metric', 30.48],
+  ['−430', 'metric', -430],
+  ['0', 'metric', 0],
+])('elevation "%s" in %s is %d m', (elevation, units, altM) => {
+  expect(readDraft({ ...EMPTY, elevation }, null, units).altM).toBeCloseTo(
+    altM,
+  );
+});
+
+test.each([
+  ['high', /^Elevation must be a number/],
+  ['12000', /^Elevation must be between −450 m and 9,000 m/],
+])('elevation "%s" is refused', (elevation, message) => {
+  const { faults } = readDraft({ ...EMPTY, elevation }, null, 'metric');
+  expect(faults.elevation).toMatch(message);
+});
+
+test('fuzzing the form gives a place on Earth or a message, never a crash', () => {
+  const likely = fc.constantFrom(...'0123456789011..,, -−+°\'"NSEW;/()e');
+  const text = fc.oneof(
+    fc.string({ unit: likely, maxLength: 12 }),
+    fc.string({ unit: 'binary' }),
+    fc.double().map(String),
+  );
+  const property = fc.property(text, text, text, (lat, lon, elevation) => {
+    const typed = withCoordinate({ ...EMPTY, lat, elevation }, 'lon', lon);
+    const { place, altM, faults } = readDraft(
+      withPairSpread(typed),
+      null,
+      'metric',
+    );
+    expect(place === null).toBe(Boolean(faults.lat ?? faults.lon));
+    expect(Math.abs(place?.lat ?? 0)).toBeLessThanOrEqual(90);
+    expect(Math.abs(place?.lon ?? 0)).toBeLessThanOrEqual(180);
+    expect(Math.abs(altM ?? 0)).toBeLessThanOrEqual(9000);
+  });
+  fc.assert(property, { numRuns: 10_000 });
+});
