@@ -10,6 +10,7 @@ import { ResetGroup } from '../src/features/settings/components/ResetGroup';
 import { SETTINGS_WORDING } from '../src/features/settings/wording';
 import { ReachGroup } from '../src/features/sky/pro/ReachGroup';
 import { resetRecords } from '../src/features/sky/pro/resetRecords';
+import { MyViewGroup } from '../src/features/visibility/components/MyViewGroup';
 import { Group } from '../src/shared/components/Group';
 import { Sheet } from '../src/shared/components/Sheet';
 import { StorageNotice } from '../src/shared/storage/StorageNotice';
@@ -26,6 +27,7 @@ export default function SettingsRoute(): ReactElement {
         <AlwaysOnRow />
       </Group>
       <LocationGroup />
+      <MyViewGroup />
       <AboutGroup />
       <ResetGroup onReset={resetRecords} />
     </Sheet>
