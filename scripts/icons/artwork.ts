@@ -1,0 +1,54 @@
+import { AIRLINER_MARK } from '../../src/shared/design/mark';
+import { PALETTES } from '../../src/shared/design/tokens';
+
+interface Inks {
+  readonly aircraft: string;
+  readonly line: string;
+  readonly observer: string;
+}
+
+const { light, dark } = PALETTES;
+
+const ON_DARK: Inks = {
+  aircraft: dark.beacon,
+  line: dark.pencil,
+  observer: dark.print,
+};
+const ON_LIGHT: Inks = {
+  aircraft: light.beacon,
+  line: light.pencil,
+  observer: light.print,
+};
+const ONE_INK: Inks = { aircraft: '#fff', line: '#fff', observer: '#fff' };
+
+function airliner(ink: string, scale: number): string {
+  return `<path d="${AIRLINER_MARK}" fill="${ink}" stroke="${ink}" stroke-width="2" stroke-linejoin="round" transform="rotate(45) scale(${scale})"/>`;
+}
+
+/** The scope in one glance: the aircraft at its centre, you on the ring. */
+function emblem(inks: Inks): string {
+  return `<circle r="90" fill="none" stroke="${inks.line}" stroke-linecap="round" stroke-width="5" pathLength="360" stroke-dasharray="332 28" transform="rotate(149)"/>
+  <circle cx="-63.6" cy="63.6" r="11" fill="${inks.observer}"/>
+  <g transform="translate(3 -3)">${airliner(inks.aircraft, 1.18)}</g>`;
+}
+
+/** `reach` is half the picture's side; the emblem's own is 100. */
+function picture(sizePx: number, reach: number, ...layers: string[]): string {
+  const box = `${-reach} ${-reach} ${2 * reach} ${2 * reach}`;
+  return `<svg width="${sizePx}" height="${sizePx}" viewBox="${box}">${layers.join('')}</svg>`;
+}
+
+const GROUND = `<circle r="400" fill="${light.hero}"/>`;
+const TILE = `<rect x="-64" y="-64" width="128" height="128" rx="28" fill="${light.hero}"/>`;
+
+/** Android may mask all but a circle 66 wide in 108. */
+const ADAPTIVE_REACH = 190;
+
+export const PICTURES: Readonly<Record<string, string>> = {
+  icon: picture(1024, 122, GROUND, emblem(ON_DARK)),
+  'icon-foreground': picture(432, ADAPTIVE_REACH, emblem(ON_DARK)),
+  'icon-monochrome': picture(432, ADAPTIVE_REACH, emblem(ONE_INK)),
+  favicon: picture(48, 64, TILE, airliner(dark.beacon, 0.92)),
+  'splash-light': picture(480, 104, emblem(ON_LIGHT)),
+  'splash-dark': picture(480, 104, emblem(ON_DARK)),
+};
