@@ -3,9 +3,9 @@ import { type Dial, FOCUS_RING_PT } from './dial';
 import { poseAt } from './easing';
 import { apartPt, type Project } from './projection';
 import type { Member } from './roster';
-import type { MovingPoint, Point } from './types';
+import type { Point } from './types';
 
-export interface Blip extends MovingPoint {
+export interface Blip extends Point {
   readonly icao24: string;
   readonly member: Member;
   readonly pointingDeg: number | null;
@@ -38,14 +38,8 @@ export function crowdSizePt(count: number, { markScale }: Dial): number {
   return Math.round(9.5 * shrink * markScale * 4) / 4;
 }
 
-export function moving(at: Point, ahead: Point): MovingPoint {
-  const perS = 1000 / AHEAD_MS;
-  return {
-    x: at.x,
-    y: at.y,
-    vx: (ahead.x - at.x) * perS,
-    vy: (ahead.y - at.y) * perS,
-  };
+export function speedOver(movedPt: number): number {
+  return (movedPt * 1000) / AHEAD_MS;
 }
 
 export function plotBlip(
@@ -56,7 +50,7 @@ export function plotBlip(
   const { dial, crowdPt, isFocus, isGrey } = look;
   const pose = poseAt(member.eased, nowMs);
   const ahead = poseAt(member.eased, nowMs + AHEAD_MS);
-  const { x, y, vx, vy } = moving(project(pose), projectAhead(ahead));
+  const at = project(pose);
   const isFramed = member.standing !== 'ordinary';
   const ownPt = isFramed ? 8 * dial.markScale : crowdPt;
   const sizePt = isFocus && !isFramed ? 11 * dial.markScale : ownPt;
@@ -65,10 +59,8 @@ export function plotBlip(
   return {
     icao24: member.sighting.icao24,
     member,
-    x,
-    y,
-    vx,
-    vy,
+    x: at.x,
+    y: at.y,
     pointingDeg: pose.pointingDeg,
     sizePt,
     radiusPt: isFocus
@@ -76,7 +68,7 @@ export function plotBlip(
       : sizePt * (isFramed ? FRAME_PER_SIZE : 1),
     isFocus,
     isStale: isGrey || nowMs - member.eased.track.fixAtMs > STALE_MS,
-    speed: Math.max(Math.sqrt(vx * vx + vy * vy), (tipPt * 1000) / AHEAD_MS),
+    speed: speedOver(Math.max(apartPt(at, projectAhead(ahead)), tipPt)),
   };
 }
 

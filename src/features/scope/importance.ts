@@ -17,6 +17,10 @@ export function importanceOf({ member, isFocus }: Blip): number {
   );
 }
 
+export function isNoteworthy({ member, isFocus }: Blip): boolean {
+  return isFocus || member.standing !== 'ordinary' || member.identity.isNotable;
+}
+
 export function foremost(
   blips: readonly Blip[],
   count: number,

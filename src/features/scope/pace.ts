@@ -11,11 +11,11 @@ const CROWD = 100;
  * Each draw repaints the whole SVG, so the fastest blip sets the rate: a third
  * of a point a step in a quiet sky, and up to 1.25 in a crowd.
  */
-export function restMs({ blips, observer, glide }: Plot): number {
+export function restMs({ blips, observerSpeed, glide }: Plot): number {
   const crowding = Math.min(1, blips.length / CROWD);
   const shortestMs = FRAME_MS * Math.max(1, blips.length / CROWD);
   if (glide) return shortestMs;
-  let speed = Math.hypot(observer.vx, observer.vy);
+  let speed = observerSpeed;
   let isFading = false;
   for (const { member, speed: own } of blips) {
     speed = Math.max(speed, own);

@@ -2,8 +2,8 @@ import {
   AHEAD_MS,
   type Blip,
   crowdSizePt,
-  moving,
   plotBlip,
+  speedOver,
   withoutJump,
 } from './blips';
 import { type Course, courseOf } from './course';
@@ -16,11 +16,11 @@ import {
   isOver,
   lensOn,
 } from './lens';
-import { type Lens, projector } from './projection';
+import { apartPt, type Lens, projector } from './projection';
 import { type Ring, ringsOf } from './rings';
 import { nextRoster, type Roster } from './roster';
 import { type Trail, trailsOf } from './trails';
-import type { MovingPoint, ScopeInput } from './types';
+import type { Point, ScopeInput } from './types';
 
 /** Everything that turns with the dial, north up. */
 export interface Plot {
@@ -29,11 +29,11 @@ export interface Plot {
   readonly roster: Roster;
   readonly lens: Lens;
   readonly glide: Glide | null;
-  /** The lens itself changed since the last plot: a glide, pinch or resize. */
-  readonly isReframed: boolean;
   readonly blips: readonly Blip[];
   readonly focus: Blip | null;
-  readonly observer: MovingPoint;
+  readonly observer: Point;
+  /** In points a second. */
+  readonly observerSpeed: number;
   readonly rings: readonly Ring[];
   readonly trails: readonly Trail[];
   readonly course: Course | null;
@@ -91,16 +91,17 @@ export function nextPlot(
     blips.push(withoutJump(blip, before.get(icao24)));
   }
   const focus = blips.find((blip) => blip.isFocus) ?? null;
+  const observer = project(viewpoint.spot);
   return {
     input,
     atMs: nowMs,
     roster,
     lens,
     glide,
-    isReframed,
     blips,
     focus,
-    observer: moving(project(viewpoint.spot), projectAhead(viewpoint.spot)),
+    observer,
+    observerSpeed: speedOver(apartPt(observer, projectAhead(viewpoint.spot))),
     rings: ringsOf(lens, input),
     trails: trailsOf(blips, plotting),
     course: focus && courseOf(last?.course ?? null, focus, viewpoint, plotting),

@@ -9,12 +9,6 @@ export interface Point {
   readonly y: number;
 }
 
-export interface MovingPoint extends Point {
-  /** Points a second. */
-  readonly vx: number;
-  readonly vy: number;
-}
-
 export interface ScopeSky {
   readonly viewpoint: Viewpoint;
   readonly inView: readonly Sighting[];

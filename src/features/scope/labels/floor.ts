@@ -1,17 +1,33 @@
 import { OBSERVER_DOT_PT } from '../dial';
 import type { Plot } from '../plot';
-import { rotator } from '../projection';
-import type { MovingPoint, Point } from '../types';
-import { disc, type Room } from './room';
-import type { Floor } from './seating';
+import { polar, rotator } from '../projection';
+import type { Point } from '../types';
+import { type DriftOf, drifts } from './drift';
+import type { Room } from './room';
 
-export interface OpenFloor extends Floor {
-  readonly taken: Room[];
-  readonly claims: Map<string, Room>;
+export interface Clutter {
+  readonly room: Room;
+  readonly cost: number;
 }
 
-const LINE_COST = 0.12;
+/** What a label has to find room among, in screen space. */
+export interface Floor {
+  readonly edgePt: number;
+  readonly onScreen: (point: Point) => Point;
+  readonly driftOf: DriftOf;
+  /** Never covered: the focus, the observer, compass points, seated labels. */
+  readonly taken: Room[];
+  /** Where the labels still to be seated were last, by key. */
+  readonly claims: Map<string, Room>;
+  /** Covered only for want of better. */
+  readonly clutter: () => readonly Clutter[];
+  /** Too full for any seat to stay clear of blips, so none is sought. */
+  readonly isPacked: boolean;
+}
+
+const COSTS = { blip: 1.5, notable: 5, closest: 1.5, line: 0.12 };
 const SIGHT_LINE_SHARES = [0.15, 0.3, 0.45, 0.6, 0.75, 0.9];
+const PACKED = 80;
 
 /** The focus's lines, as dots that a label would rather not hide. */
 function lineDots({ focus, observer, course, trails }: Plot): Point[] {
@@ -22,44 +38,46 @@ function lineDots({ focus, observer, course, trails }: Plot): Point[] {
       x: observer.x + (focus.x - observer.x) * share,
       y: observer.y + (focus.y - observer.y) * share,
     })),
-    ...[...trail, ...(course?.points ?? [])].filter((_, at) => at % 2 === 0),
+    ...[...trail, ...(course?.points ?? [])].filter((_, at) => at % 2 === 1),
   ];
 }
 
-export function floorOf(plot: Plot, upDeg: number): OpenFloor {
-  const { facePt, markScale } = plot.input.dial;
-  const turn = rotator(-upDeg);
-  const onScreen = (point: MovingPoint): MovingPoint => {
-    const at = turn(point);
-    const pace = turn({ x: point.vx, y: point.vy });
-    return { x: at.x, y: at.y, vx: pace.x, vy: pace.y };
+export function floorOf(plot: Plot, upDeg: number): Floor {
+  const { blips, focus, observer, course } = plot;
+  const { sizePt, facePt, markScale } = plot.input.dial;
+  const onScreen = rotator(-upDeg);
+  const disc = (anchor: Point, radiusPt: number): Room => {
+    const { x, y } = onScreen(anchor);
+    return { x, y, halfWidthPt: 0, halfHeightPt: 0, radiusPt, anchor };
   };
-  const dot = ({ x, y }: Point, radiusPt: number): Room =>
-    disc(onScreen({ x, y, vx: 0, vy: 0 }), radiusPt * markScale);
+  const edgePt = (facePt + sizePt / 2) / 2;
+  const taken = [0, 90, 180, 270].map((deg) =>
+    disc(polar(deg, edgePt), 7 * markScale),
+  );
+  taken.push(disc(observer, OBSERVER_DOT_PT * markScale));
+  if (focus) taken.push(disc(focus, focus.radiusPt));
 
-  const taken = [disc(onScreen(plot.observer), OBSERVER_DOT_PT * markScale)];
-  if (plot.focus) taken.push(disc(onScreen(plot.focus), plot.focus.radiusPt));
-
-  // Most frames move no label, and never ask.
-  let clutter: ReturnType<Floor['clutter']> | undefined;
-  const gather = (): ReturnType<Floor['clutter']> => [
-    ...plot.blips.map((blip) => ({
-      room: disc(onScreen(blip), blip.radiusPt * 0.85),
-      cost: blip.member.standing === 'ordinary' ? 1.5 : 5,
+  let clutter: Clutter[] | undefined;
+  const gather = (): Clutter[] => [
+    ...blips.map((blip) => ({
+      room: disc(blip, blip.radiusPt * 0.8),
+      cost: blip.member.standing === 'ordinary' ? COSTS.blip : COSTS.notable,
     })),
-    ...lineDots(plot).map((at) => ({ room: dot(at, 2), cost: LINE_COST })),
-    ...(plot.course?.closest
-      ? [{ room: dot(plot.course.closest, 4), cost: 1.5 }]
+    ...lineDots(plot).map((at) => ({ room: disc(at, 2), cost: COSTS.line })),
+    ...(course?.closest
+      ? [{ room: disc(course.closest, 4 * markScale), cost: COSTS.closest }]
       : []),
   ];
   return {
-    facePt,
+    edgePt,
     onScreen,
+    driftOf: drifts(plot, onScreen),
     taken,
     claims: new Map(),
     clutter: () => {
       clutter ??= gather();
       return clutter;
     },
+    isPacked: blips.length > PACKED,
   };
 }

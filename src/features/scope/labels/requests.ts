@@ -4,7 +4,7 @@ import type { Plot } from '../plot';
 import { polar } from '../projection';
 import type { Ring } from '../rings';
 import type { Standing } from '../roster';
-import type { MovingPoint, Point } from '../types';
+import type { Point } from '../types';
 import { SCOPE_WORDS } from '../wording';
 import {
   altitudeLine,
@@ -20,7 +20,7 @@ export type Voice = Standing | 'focus' | 'stale' | 'observer' | 'ring';
 /** One of the places where a label may sit. */
 export interface Seat {
   /** What the label hangs from. It turns with the dial. */
-  readonly anchor: MovingPoint;
+  readonly anchor: Point;
   /** From the anchor to the label's middle. It stays upright. */
   readonly offset: Point;
   readonly leader: {
@@ -44,14 +44,14 @@ export interface Request {
 }
 
 const SIDES_DEG = [90, 270, 45, 135, 315, 225, 180, 0];
-const LEADERS_PT = [6, 18];
+const LEADERS_PT = [6, 17, 30];
 const RING_SEATS_DEG = [
   150, 165, 135, 195, 210, 120, 225, 30, 330, 45, 315, 15, 345, 60, 300, 240,
   105, 255, 75, 285,
 ];
 
 function around(
-  anchor: MovingPoint,
+  anchor: Point,
   radiusPt: number,
   words: Pick<Request, 'key' | 'voice' | 'title' | 'detail'>,
   { input: { dial } }: Plot,
@@ -78,7 +78,7 @@ function around(
         voice === 'observer' && tier === 0
           ? null
           : { bearingDeg, fromPt: radiusPt, toPt },
-      cost: side * 0.02 + tier * 0.3,
+      cost: side * 0.02 + tier ** 2 * 0.6,
     };
   };
   return {
@@ -128,9 +128,8 @@ export function ringRequest({ text, radiusPt }: Ring, plot: Plot): Request {
     heightPt: LINE_PT * textScale,
     seatCount: RING_SEATS_DEG.length,
     seatAt: (index) => {
-      const { x, y } = polar(RING_SEATS_DEG[index] ?? 0, radiusPt);
       return {
-        anchor: { x, y, vx: 0, vy: 0 },
+        anchor: polar(RING_SEATS_DEG[index] ?? 0, radiusPt),
         offset: { x: 0, y: 0 },
         leader: null,
         cost: index * 0.03,

@@ -1,6 +1,7 @@
-import type { MovingPoint } from '../types';
+import { HORIZONS_S } from './drift';
+import type { Floor } from './floor';
 import type { Request, Seat } from './requests';
-import { isOnFace, type Room, touches } from './room';
+import { isInside, type Room, touches } from './room';
 
 export interface Label {
   readonly key: string;
@@ -10,48 +11,30 @@ export interface Label {
   readonly room: Room;
 }
 
-/** What a label remembers between frames, shown or not. */
-export interface Tenure {
-  readonly seatIndex: number | null;
-  readonly isShown: boolean;
-  /** Until then it stays as it is, unless something runs into it. */
-  readonly reviewAtMs: number;
-}
-
-export interface Floor {
-  readonly facePt: number;
-  readonly onScreen: (point: MovingPoint) => MovingPoint;
-  /** Never covered: the focus, the observer and the labels seated so far. */
-  readonly taken: readonly Room[];
-  /** Where the labels still to be seated were last, by key. */
-  readonly claims: ReadonlyMap<string, Room>;
-  /** Covered only for want of better, each at its own cost. */
-  readonly clutter: () => readonly { room: Room; cost: number }[];
-}
-
-const KEEP_GAP_PT = 1.5;
-/** Wider than the gap that keeps a seat, so that a new seat lasts. */
-const TAKE_GAP_PT = 4;
-const LOOKS_AHEAD_S = [6, 15];
-const EVICTION_COST = 6;
-/** A move must save at least this: about one covered blip. */
-const WORTH_MOVING = 0.9;
+const KEEP_GAP_PT = 1;
+/** Wider than the gap that keeps a seat, so that a new seat is not lost at once. */
+const TAKE_GAP_PT = 3;
+const EVICTION_COST = 10;
+/** For a seat that is lost at once; less, the longer it lasts. */
+const SHORT_LIFE_COST = 5;
+const LATER_COVER_SHARE = 0.25;
+/** A move must save at least this. */
+const WORTH_MOVING = 2;
 
 export function labelAt(
   request: Request,
   seatIndex: number,
-  onScreen: Floor['onScreen'],
+  floor: Floor,
 ): Label {
   const seat = request.seatAt(seatIndex);
-  const { x, y, vx, vy } = onScreen(seat.anchor);
+  const { x, y } = floor.onScreen(seat.anchor);
   const room = {
     x: x + seat.offset.x,
     y: y + seat.offset.y,
-    vx,
-    vy,
     halfWidthPt: request.widthPt / 2,
     halfHeightPt: request.heightPt / 2,
     radiusPt: 0,
+    anchor: seat.anchor,
   };
   return { key: request.key, request, seatIndex, seat, room };
 }
@@ -59,9 +42,9 @@ export function labelAt(
 export function fits({ room }: Label, floor: Floor, isNew: boolean): boolean {
   const gapPt = isNew ? TAKE_GAP_PT : KEEP_GAP_PT;
   return (
-    isOnFace(room, floor.facePt - gapPt + TAKE_GAP_PT) &&
+    isInside(room, floor.edgePt - 2 * gapPt + 2) &&
     !floor.taken.some((other) =>
-      touches(room, other, other.radiusPt > 0 ? gapPt / 4 : gapPt),
+      touches(room, other, other.anchor === room.anchor ? 0 : gapPt),
     )
   );
 }
@@ -74,38 +57,58 @@ export function coverCost({ room }: Label, floor: Floor): number {
   return total;
 }
 
-function fullCost(label: Label, floor: Floor): number {
-  const { room, seat } = label;
-  let total = seat.cost + coverCost(label, floor);
-  for (const other of floor.claims.values()) {
-    if (touches(room, other, TAKE_GAP_PT)) total += EVICTION_COST;
-  }
-  for (const aheadS of LOOKS_AHEAD_S) {
-    if (!isOnFace(room, floor.facePt, aheadS)) total += 0.5;
-    for (const other of [...floor.taken, ...floor.claims.values()]) {
-      if (touches(room, other, KEEP_GAP_PT, aheadS)) total += 0.4;
+/** Grows as the seat is lost sooner, and with what passes under it until then. */
+function futureCost({ room }: Label, floor: Floor): number {
+  const { driftOf, edgePt } = floor;
+  const rivals = [...floor.taken, ...floor.claims.values()].filter(
+    ({ anchor }) => anchor !== room.anchor,
+  );
+  const passing = floor.isPacked ? [] : floor.clutter();
+  const own = driftOf(room.anchor);
+  let total = 0;
+  for (let step = 0; step < HORIZONS_S.length; step++) {
+    const meets = (other: Room, gapPt: number): boolean =>
+      touches(room, other, gapPt, own[step], driftOf(other.anchor)[step]);
+    if (
+      !isInside(room, edgePt, own[step]) ||
+      rivals.some((rival) => meets(rival, TAKE_GAP_PT))
+    ) {
+      return total + SHORT_LIFE_COST * (1 - step / HORIZONS_S.length);
     }
-    for (const { room: other, cost } of floor.clutter()) {
-      if (touches(room, other, 2, aheadS)) total += cost / 4;
+    for (const { room: other, cost } of passing) {
+      if (meets(other, 0)) total += cost * LATER_COVER_SHARE;
     }
   }
   return total;
 }
 
-/** The cheapest seat that fits. The one it `held` wins unless clearly worse. */
+/** Stops counting at `limit`, since a dearer seat has already lost. */
+function costOf(label: Label, floor: Floor, limit: number): number {
+  let total = label.seat.cost + coverCost(label, floor);
+  for (const claim of floor.claims.values()) {
+    if (touches(label.room, claim, TAKE_GAP_PT)) total += EVICTION_COST;
+  }
+  return total >= limit ? total : total + futureCost(label, floor);
+}
+
+/** The cheapest seat under `limit`. The one it `held` wins unless clearly worse. */
 export function bestSeat(
   request: Request,
   held: Label | null,
   floor: Floor,
+  limit: number,
 ): Label | null {
   let best = held;
   let least = held
-    ? fullCost(held, floor) - WORTH_MOVING
-    : Number.POSITIVE_INFINITY;
+    ? Math.min(
+        limit,
+        costOf(held, floor, Number.POSITIVE_INFINITY) - WORTH_MOVING,
+      )
+    : limit;
   for (let index = 0; index < request.seatCount; index++) {
-    const label = labelAt(request, index, floor.onScreen);
+    const label = labelAt(request, index, floor);
     if (label.seat.cost >= least || !fits(label, floor, true)) continue;
-    const cost = fullCost(label, floor);
+    const cost = costOf(label, floor, least);
     if (cost < least) [best, least] = [label, cost];
   }
   return best;

@@ -9,24 +9,21 @@ export const INSET_PT = 2;
 const ARROWS = { climbing: ' ↑', descending: ' ↓', level: '' };
 
 /** Upper bounds of Inter's advances in ems, so that layout measures no text. */
-const NARROW_EM: Readonly<Record<string, number>> = {
-  ' ': 0.29,
-  ',': 0.33,
-  '.': 0.33,
-  I: 0.3,
-  '-': 0.48,
-};
-const WIDE = 'MWm↑↓';
-
-function advanceEm(character: string): number {
-  if (WIDE.includes(character)) return 1.02;
-  const isCapital = character >= 'A' && character <= 'Z';
-  return NARROW_EM[character] ?? (isCapital ? 0.77 : 0.67);
-}
+const ADVANCES_EM = new Map(
+  Object.entries({
+    ' ,.I': 0.33,
+    '-': 0.48,
+    EFJLkuno: 0.63,
+    'BPRSTZ0123456789−': 0.68,
+    ACDGHKNOQUVXY: 0.78,
+    'Mm↑↓': 0.94,
+  }).flatMap(([characters, em]) => [...characters].map((one) => [one, em])),
+);
+const WIDEST_EM = 1.04;
 
 export function widthPt(text: string, sizePt: number): number {
   let ems = 0;
-  for (const character of text) ems += advanceEm(character);
+  for (const character of text) ems += ADVANCES_EM.get(character) ?? WIDEST_EM;
   return ems * sizePt;
 }
 
