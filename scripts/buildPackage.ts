@@ -1,0 +1,5 @@
+import { bundleServer } from './serverBundle';
+import { ensureWebBuild } from './webBuild';
+
+ensureWebBuild();
+bundleServer('dist');

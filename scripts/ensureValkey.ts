@@ -1,0 +1,3 @@
+import { valkeyServerPath } from './valkey';
+
+valkeyServerPath();
