@@ -1,0 +1,153 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { precompress } from '../scripts/precompress';
+import { buildApp } from './app';
+import { parseFeed } from './feed/parse';
+import { feedText, ROW } from './testing/feedServer';
+
+const HERE = '/aircraft?lat=51.5&lon=-0.5&radiusNm=54';
+
+function sourcesOf(...rows) {
+  const picture = parseFeed(feedText(rows, 1_700_000_000_000));
+  const nowMs = picture.feedAtMs + 1500;
+  return { isDemo: false, traffic: async () => ({ picture, nowMs }) };
+}
+
+const appWith = (options = {}) =>
+  buildApp({ sources: sourcesOf(ROW), ...options });
+
+test('/aircraft gives a list, with the times in headers that a page may read', async () => {
+  const answer = await appWith().inject(HERE);
+  expect(answer.json()).toMatchObject([{ icao24: '400a1b' }]);
+  expect(answer.headers).toMatchObject({
+    'x-feed-at-ms': '1700000000000',
+    'x-server-now-ms': '1700000001500',
+    'cache-control': 'no-store',
+    'access-control-allow-origin': '*',
+    'access-control-expose-headers': 'x-server-now-ms,x-feed-at-ms,x-demo',
+  });
+  expect(answer.headers['x-demo']).toBeUndefined();
+});
+
+test.each([
+  ['lat=0&lon=-179.9&radiusNm=13', ['000001']],
+  ['lat=0&lon=-179.9&radiusNm=11.9', []],
+  ['lat=89.9&lon=180&radiusNm=13', ['000002']],
+])('%s is cut to its radius', async (query, expected) => {
+  const sources = sourcesOf(
+    { hex: '000001', lat: 0, lon: 179.9 },
+    { hex: '000002', lat: 89.9, lon: 0 },
+  );
+  const answer = await appWith({ sources }).inject(`/aircraft?${query}`);
+  expect(answer.json().map(({ icao24 }) => icao24)).toEqual(expected);
+});
+
+test('a new picture replaces the kept answer', async () => {
+  const sources = sourcesOf(ROW);
+  const app = appWith({ sources });
+  await app.inject(HERE);
+  sources.traffic = sourcesOf({ ...ROW, squawk: '7700' }).traffic;
+  expect((await app.inject(HERE)).json()[0].squawk).toBe('7700');
+});
+
+test.each([
+  ['gzip, deflate, br, zstd', 'br', brotliDecompressSync],
+  ['gzip', 'gzip', gunzipSync],
+  ['br;q=0, gzip', 'gzip', gunzipSync],
+  ['deflate', undefined, (bytes) => bytes],
+])('Accept-Encoding %s gets %s', async (accepted, encoding, decode) => {
+  const answer = await appWith().inject({
+    url: HERE,
+    headers: { 'accept-encoding': accepted },
+  });
+  expect(answer.headers['content-encoding']).toBe(encoding);
+  expect(JSON.parse(decode(answer.rawPayload))).toHaveLength(1);
+});
+
+test.each([
+  ['lon=0&radiusNm=5', 'lat'],
+  ['lat=&lon=0&radiusNm=5', 'lat'],
+  ['lat=90.1&lon=0&radiusNm=5', 'lat'],
+  ['lat=1&lat=2&lon=0&radiusNm=5', 'lat'],
+  ['lat=1&lon=151,21&radiusNm=5', 'lon'],
+  ['lat=1&lon=0x10&radiusNm=5', 'lon'],
+  ['lat=1&lon=0&radiusNm=0', 'radiusNm'],
+  ['lat=1&lon=0&radiusNm=251', 'radiusNm'],
+  ['lat=1&lon=0&radiusNm=1e999', 'radiusNm'],
+])('%s gets a 400 that names %s', async (query, name) => {
+  const answer = await appWith().inject(`/aircraft?${query}`);
+  expect(answer.statusCode).toBe(400);
+  expect(answer.json()).toEqual({
+    error: expect.stringMatching(`^${name}: [^;]*$`),
+  });
+});
+
+test('the demo sky is served under /demo, and is labelled', async () => {
+  const app = appWith({ demo: { ...sourcesOf(), isDemo: true } });
+  const answer = await app.inject(`/demo${HERE}`);
+  expect([answer.headers['x-demo'], answer.json()]).toEqual(['1', []]);
+});
+
+test('only a fault is logged, and without the position', async () => {
+  const log = vi.spyOn(console, 'error').mockReturnValue();
+  onTestFinished(() => log.mockRestore());
+  await appWith().inject(HERE);
+  await appWith().inject(`/missing?lat=51.5`);
+  const traffic = () => Promise.reject(new Error('broken'));
+  const answer = await appWith({ sources: { traffic } }).inject(HERE);
+  expect([answer.statusCode, answer.json()]).toEqual([
+    500,
+    { error: 'The server failed.' },
+  ]);
+  expect(log.mock.calls).toEqual([[expect.stringContaining('broken')]]);
+  expect(log.mock.calls[0][0]).not.toContain('51.5');
+});
+
+test.each([
+  ['is ignored by default', undefined, [200, 429, 429]],
+  ['names the client behind a trusted proxy', ['loopback'], [200, 200, 429]],
+])(
+  'for the rate limit, X-Forwarded-For %s',
+  async (_, trustProxy, expected) => {
+    const app = appWith({ rateLimitPerMin: 1, trustProxy });
+    const statuses = [];
+    for (const chain of ['192.0.2.1', '192.0.2.2', '192.0.2.3, 192.0.2.2']) {
+      const answer = await app.inject({
+        url: HERE,
+        headers: { 'x-forwarded-for': chain },
+      });
+      statuses.push(answer.statusCode);
+    }
+    expect(statuses).toEqual(expected);
+    expect((await app.inject('/health')).statusCode).toBe(200);
+  },
+);
+
+test('the web app is compressed and cacheable, and a screen gets its page', async () => {
+  const webFolder = mkdtempSync(join(tmpdir(), 'web-'));
+  onTestFinished(() => rmSync(webFolder, { recursive: true }));
+  const script = `entry-${'a'.repeat(32)}.js`;
+  writeFileSync(join(webFolder, 'index.html'), '<p>Sky');
+  writeFileSync(join(webFolder, script), 'start();');
+  precompress(webFolder);
+  const app = appWith({ webFolder });
+  const headers = { accept: 'text/html', 'accept-encoding': 'gzip, br' };
+  const open = (url) => app.inject({ url, headers });
+
+  expect((await open(`/${script}`)).headers).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': expect.stringContaining('immutable'),
+  });
+  for (const url of ['/', '/settings?from=a.b']) {
+    expect(await open(url)).toMatchObject({
+      statusCode: 200,
+      body: '<p>Sky',
+      headers: { 'cache-control': 'no-cache' },
+    });
+  }
+  expect((await open('/gone.js')).statusCode).toBe(404);
+  expect((await appWith().inject({ url: '/', headers })).statusCode).toBe(404);
+});

@@ -1,0 +1,60 @@
+import { expect, test, vi } from 'vitest';
+import { createBodies } from '../aircraft/bodies';
+import { feedText, ROW } from '../testing/feedServer';
+import { useVirtualClock, virtualFeed } from '../testing/virtualFeed';
+import { parseFeed } from './parse';
+
+useVirtualClock();
+
+const POLL_MS = 5000;
+const POLLS = (72 * 3_600_000) / POLL_MS;
+
+test('case 16: 72 hours of moving phones and outages leave the feed bounded', async () => {
+  const { poll, feed, upstream } = virtualFeed();
+  const most = { pictures: 0, shots: 0, wants: 0, timers: 0 };
+  let index = 0;
+  upstream.answer = () => ({
+    status: [429, 500][index % 720 < 6 ? (index / 720) & 1 : 2],
+    text: feedText([
+      { ...ROW, hex: (0x400000 + Math.floor(index / 6)).toString(16) },
+    ]),
+  });
+  let last = null;
+  for (; index < POLLS; index++) {
+    last = poll();
+    if (index % 12 === 0) {
+      poll({ lat: (index % 170) - 85, lon: (index % 359) - 179, radiusNm: 54 });
+    }
+    await vi.advanceTimersByTimeAsync(POLL_MS);
+    const { pictures, board, wants } = feed.poller;
+    most.pictures = Math.max(most.pictures, pictures.length);
+    most.shots = Math.max(most.shots, board.shots.length);
+    most.wants = Math.max(most.wants, wants.size);
+    most.timers = Math.max(most.timers, vi.getTimerCount());
+  }
+  expect(await last).toMatchObject({ status: 200 });
+  expect(Math.max(...Object.values(most))).toBeLessThanOrEqual(10);
+  await vi.advanceTimersByTimeAsync(120_000);
+  expect(vi.getTimerCount()).toBe(0);
+}, 180_000);
+
+test('past 5,000 waiting areas a new one is refused at once', async () => {
+  const { poll, feed } = virtualFeed();
+  const ask = (index) => poll({ lat: index / 100, lon: 0, radiusNm: 5 });
+  for (let index = 0; index < 5000; index++) ask(index);
+  expect(await ask(5000)).toMatchObject({ status: 503, waitedMs: 0 });
+  expect(feed.poller.wants.size).toBe(5000);
+});
+
+test('answers kept for reuse stay under 16 MB', () => {
+  const rows = Array.from({ length: 500 }, (_, index) => ({
+    ...ROW,
+    hex: (0x400000 + index).toString(16),
+  }));
+  const picture = parseFeed(feedText(rows));
+  const bodies = createBodies();
+  for (let radiusNm = 1; radiusNm < 200; radiusNm++) {
+    bodies.of(picture, { ...ROW, radiusNm }, 'identity');
+  }
+  expect(bodies.heldBytes() / 2 ** 20).toBeCloseTo(16, 0);
+});

@@ -1,0 +1,79 @@
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { startValkey } from '../testing/processes';
+import { createPacer } from '../upstream/pacer';
+import { cached } from './cached';
+import { createMemoryStore } from './memory';
+import { connectValkeyStore } from './valkey';
+
+let valkey = null;
+const stores = [];
+
+async function valkeyStore() {
+  stores.push(await connectValkeyStore(valkey.url));
+  return stores.at(-1);
+}
+
+beforeAll(async () => {
+  vi.spyOn(console, 'error').mockReturnValue();
+  valkey = await startValkey();
+}, 300_000);
+
+afterAll(async () => {
+  for (const store of stores) store.close();
+  await valkey.stop();
+});
+
+describe.each([
+  ['memory', async () => Array(2).fill(createMemoryStore())],
+  ['Valkey', () => Promise.all([valkeyStore(), valkeyStore()])],
+])('two users of %s', (_, connect) => {
+  test('read what the other set, until it expires', async () => {
+    const [one, other] = await connect();
+    await one.set('text', 'kept', 60_000);
+    expect(await other.get('text')).toBe('kept');
+    await other.set('text', 'brief', -5);
+    await expect.poll(() => other.get('text')).toBeUndefined();
+  });
+
+  test('share one pace', async () => {
+    const pacers = (await connect()).map((store) =>
+      createPacer(store, 'service', 60_000),
+    );
+    const turns = await Promise.all(pacers.map((pacer) => pacer.turn(100)));
+    expect(turns.sort()).toEqual([false, true]);
+    await pacers[0].holdOff(50);
+    expect(await pacers[1].turn(5000)).toBe(true);
+  });
+
+  test('load a key once, and keep no failure', async () => {
+    const load = vi
+      .fn()
+      .mockRejectedValueOnce(new Error('down'))
+      .mockResolvedValue({ value: null, ttlMs: 60_000 });
+    const [one, other] = (await connect()).map((store) =>
+      cached(store, 'thing', load),
+    );
+    await expect(one('a')).rejects.toThrow('down');
+    expect(await Promise.all([one('a'), one('a')])).toEqual([null, null]);
+    expect(await other('a')).toBeNull();
+    expect(load).toHaveBeenCalledTimes(2);
+  });
+});
+
+test('memory forgets the oldest text when it is full', async () => {
+  const store = createMemoryStore();
+  for (let index = 0; index < 20; index++) {
+    await store.set(`${index}`, 'x'.repeat(2 ** 20), 60_000);
+  }
+  expect(await store.get('0')).toBeUndefined();
+  expect(await store.get('19')).toBeDefined();
+});
+
+test('with Valkey away at the start, memory serves until it is back', async () => {
+  await valkey.stop();
+  const store = await valkeyStore();
+  await store.set('text', 'kept', 60_000);
+  expect([store.isShared(), await store.get('text')]).toEqual([false, 'kept']);
+  valkey = await startValkey(valkey.url);
+  await expect.poll(store.isShared, { timeout: 30_000 }).toBe(true);
+});
