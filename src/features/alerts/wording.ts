@@ -5,8 +5,7 @@ import type { Crossing } from '../visibility/types';
 import { roughDuration } from '../visibility/wording';
 
 export const ALERT_WORDING = {
-  locked: 'Notable inbound',
-  unlock: 'See what and where with Pro',
+  locked: 'Notable inbound · Pro',
   firstIsFree: 'The first alert is free. The rest come with Pro.',
   freeIsUsed: 'Your free alert is used. Pro says what and where.',
 } as const;

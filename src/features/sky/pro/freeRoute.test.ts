@@ -22,10 +22,10 @@ test('the free route stays with its aircraft while it is in view', async () => {
   expect(app.isSpent()).toBe(true);
   app.setFlights([AIRLINER, { distanceM: 100 }]);
   await app.run(30);
-  expect(app.useRouteHolder.getState()).toBe(AIRLINER.icao24);
+  expect(app.useFreeRoute.getState().holder).toBe(AIRLINER.icao24);
   app.setFlights([]);
   await app.run(90);
-  expect(app.useRouteHolder.getState()).toBeNull();
+  expect(app.useFreeRoute.getState().holder).toBeNull();
 });
 
 test('case 1: a route from elsewhere does not use up the preview', async () => {

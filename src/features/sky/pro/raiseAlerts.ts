@@ -20,10 +20,19 @@ const NONE: Alerts = { alerts: [], marks: [], isLocked: false };
 export const useAlerts = create<Alerts>(() => NONE);
 
 /** How many alerts may fire: any number with Pro, else the free one. */
-export function alertAllowance(isDemo: boolean): number {
+function alertAllowance(isDemo: boolean): number {
   if (!usePreferences.getState().notableAlerts) return 0;
   if (useEntitlement.getState().pro) return Infinity;
   return freebiesFor(isDemo).getState().freeAlertUsed ? 0 : 1;
+}
+
+/** Also true while one is on show, or a narrower query would lose it. */
+export function couldAlertFire(): boolean {
+  return alertAllowance(false) > 0 || useAlerts.getState().alerts.length > 0;
+}
+
+export function useInboundMarks(): readonly Sighting[] {
+  return useAlerts(({ marks }) => marks);
 }
 
 export function isUnderSheet(sky: SkyState): boolean {

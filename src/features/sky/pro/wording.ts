@@ -1,10 +1,10 @@
 import { inline, showDistance, type Units } from '../../../shared/units';
 import type { Limits } from '../../visibility/reach';
 
-export const LOCKED_ROUTE = {
-  title: 'Route',
-  detail: 'Unlock routes with Pro',
-} as const;
+export const LOCKED_ROUTE = [
+  'Route locked',
+  'See where it is going with Pro',
+] as const;
 
 export function limitsLine(limits: Limits, units: Units): string {
   const { value, unit } = showDistance(limits.maxDistanceM, units);

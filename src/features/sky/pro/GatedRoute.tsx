@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Glyph } from '../../../shared/components/Glyph';
+import { Press } from '../../../shared/components/Press';
+import { Words } from '../../../shared/components/Words';
+import { identify } from '../../identity/identify';
+import { useEntitlement } from '../../pro/useEntitlement';
+import { openPaywall } from '../../pro/usePaywall';
+import { RouteLine } from '../../routes/components/RouteLine';
+import { useRoute } from '../../routes/useRoute';
+import type { Sighting } from '../../visibility/types';
+import { useFreeRoute } from './freeRoute';
+import { LOCKED_ROUTE } from './wording';
+
+interface GatedRouteProps {
+  readonly sighting: Sighting;
+  readonly isCompact: boolean;
+}
+
+export function GatedRoute({
+  sighting,
+  isCompact,
+}: GatedRouteProps): ReactElement {
+  const { pro } = useEntitlement();
+  const isWithheld = useFreeRoute(
+    ({ isSpent, holder }) => isSpent && holder !== sighting.icao24,
+  );
+  // Pro has no route to offer for what is not an airline flight.
+  const isFlight = identify(sighting.track.aircraft).routeCallsign !== null;
+  const isLocked = !pro && isWithheld && isFlight;
+  const route = useRoute(isLocked ? null : sighting);
+  if (!isLocked) return <RouteLine state={route} isCompact={isCompact} />;
+  return (
+    // The compact row is 36 pt, so its 44 pt target overhangs by 4 each way.
+    <Press
+      className={isCompact ? '-my-1' : ''}
+      onPress={openPaywall}
+      testID="route-card"
+    >
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Words
+            size={isCompact ? 'control' : 'heading'}
+            hue="hero-pencil"
+            numberOfLines={1}
+          >
+            {LOCKED_ROUTE[0]}
+          </Words>
+          <Words
+            size="note"
+            hue="hero-pencil"
+            numberOfLines={1}
+            style={isCompact && { fontSize: 12, lineHeight: 16 }}
+          >
+            {LOCKED_ROUTE[1]}
+          </Words>
+        </View>
+        <Glyph name="lock" hue="hero-pencil" />
+      </View>
+    </Press>
+  );
+}
