@@ -3,14 +3,22 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useObserverService } from '../src/features/observer/useObserverService';
+import { useStorageReady } from '../src/features/sky/pro/useStorageReady';
 import { usePalette } from '../src/shared/design/usePalette';
 import { useTypefaces } from '../src/shared/design/useTypefaces';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function Root(): ReactElement | null {
+  const hasTypefaces = useTypefaces();
+  const hasStorage = useStorageReady();
+  return hasTypefaces && hasStorage ? <Screens /> : null;
+}
+
+function Screens(): ReactElement {
   const palette = usePalette();
-  if (!useTypefaces()) return null;
+  useObserverService();
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import { Panel } from '../src/shared/components/Panel';
-import { Words } from '../src/shared/components/Words';
+import { LocationGate } from '../src/features/observer/components/LocationGate';
+import { useObserver } from '../src/features/observer/useObserver';
+import { SkyScreen } from '../src/features/sky/components/SkyScreen';
 
-export default function SkyRoute(): ReactElement {
-  return (
-    <Panel look="hero">
-      <Words size="title" hue="hero-print">
-        Waiting for the next arrival
-      </Words>
-    </Panel>
-  );
+export default function HomeRoute(): ReactElement {
+  const hasPlace = useObserver((state) => state.observer !== null);
+  return hasPlace ? <SkyScreen /> : <LocationGate />;
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { exportApp } from './expo';
+import { precompress } from './precompress';
 
 export const WEB_FOLDER = 'dist/web';
 
@@ -38,5 +39,6 @@ export function ensureWebBuild(): void {
   if (isBuilt && readFileSync(STAMP, 'utf8') === wanted) return;
   console.error('Building the web app…');
   exportApp('web', WEB_FOLDER);
+  precompress(WEB_FOLDER);
   writeFileSync(STAMP, wanted);
 }

@@ -23,6 +23,7 @@ const SYMBOLS = {
   sound: ['speaker.wave.2.fill', 'volume_up'],
   unzoom: ['arrow.counterclockwise', 'restart_alt'],
   sun: ['sun.max.fill', 'light_mode'],
+  zenith: ['scope', 'my_location'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type GlyphName = keyof typeof SYMBOLS;

@@ -7,6 +7,7 @@ const SIZES = {
   strong: 'font-firm text-[16px] leading-[22px]',
   body: 'font-plain text-[16px] leading-[22px]',
   note: 'font-plain text-[14px] leading-[20px]',
+  fine: 'font-plain text-[12px] leading-[16px]',
   control: 'font-firm text-[14px] leading-[20px]',
   eyebrow: 'font-firm text-[12px] leading-[16px] uppercase tracking-[1.4px]',
 };
@@ -15,6 +16,7 @@ const HUES = {
   print: 'text-print',
   pencil: 'text-pencil',
   fault: 'text-fault',
+  amber: 'text-amber',
   page: 'text-page',
   'beacon-print': 'text-beacon-print',
   'on-beacon': 'text-on-beacon',
@@ -24,9 +26,9 @@ const HUES = {
   'hero-pencil': 'text-hero-pencil',
 };
 
-export type WordsHue = keyof typeof HUES;
+type WordsHue = keyof typeof HUES;
 
-interface WordsProps extends Readonly<TextProps> {
+export interface WordsProps extends Readonly<TextProps> {
   readonly size?: keyof typeof SIZES;
   readonly hue?: WordsHue;
   /** For changing numbers only: it also widens hyphens. */

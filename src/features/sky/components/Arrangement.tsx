@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { type Layout, MIN_SCOPE_PT } from '../layout';
+import { useSwipe } from '../useSwipe';
+import { SIZES } from './density';
+import { TopBar } from './TopBar';
+
+interface ArrangementProps {
+  readonly layout: Layout;
+  readonly canSwipe: boolean;
+  readonly card: ReactNode;
+  readonly scope: ReactNode;
+  readonly readout: ReactNode;
+  readonly chips: ReactNode;
+}
+
+const FADED_AT_PT = 320;
+
+/** Places the parts of Sky, and makes the card and the scope swipeable. */
+export function Arrangement(parts: ArrangementProps): ReactElement {
+  const { layout, canSwipe, readout, chips } = parts;
+  const { gap } = SIZES[layout.density];
+  const shiftPt = useSharedValue(0);
+  const following = useAnimatedStyle(() => ({
+    opacity: Math.max(0.2, 1 - Math.abs(shiftPt.get()) / FADED_AT_PT),
+    transform: [{ translateX: shiftPt.get() }],
+  }));
+  const card = (
+    <GestureDetector gesture={useSwipe(shiftPt, canSwipe)} touchAction="pan-y">
+      <Animated.View style={following}>{parts.card}</Animated.View>
+    </GestureDetector>
+  );
+  const scope = (
+    <GestureDetector gesture={useSwipe(shiftPt, canSwipe)} touchAction="pan-y">
+      <View
+        collapsable={false}
+        className="flex-1"
+        style={{ minHeight: MIN_SCOPE_PT }}
+      >
+        {parts.scope}
+      </View>
+    </GestureDetector>
+  );
+
+  if (layout.kind === 'beside') {
+    return (
+      <View className="grow flex-row gap-4 px-4">
+        <View
+          className={`w-[42%] min-w-[320px] max-w-[560px] justify-center ${gap}`}
+        >
+          <TopBar />
+          {card}
+          <View className="mt-1">{readout}</View>
+          {chips}
+        </View>
+        {scope}
+      </View>
+    );
+  }
+  if (layout.kind === 'above') {
+    return (
+      <View className="grow gap-2 px-4 pt-2">
+        <TopBar />
+        <View className="flex-row gap-4">
+          <View className="flex-1">{card}</View>
+          <View className="flex-1">{readout}</View>
+        </View>
+        {scope}
+        {chips}
+      </View>
+    );
+  }
+  return (
+    <View className="grow px-4">
+      <TopBar />
+      <View className={`grow ${gap}`}>
+        {card}
+        {scope}
+        <View>{readout}</View>
+      </View>
+      {chips}
+    </View>
+  );
+}

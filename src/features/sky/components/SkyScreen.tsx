@@ -1,0 +1,108 @@
+import { usePathname } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { StorageNotice } from '../../../shared/storage/StorageNotice';
+import { unseenEmergencies } from '../../focus/emergency';
+import { Scope } from '../../scope/components/Scope';
+import { layoutFor } from '../layout';
+import { idleOf } from '../outlook';
+import { useArrowKeys } from '../useArrowKeys';
+import { sendToSky, skyNowMs, useSky } from '../useSky';
+import { useSkyService } from '../useSkyService';
+import { Arrangement } from './Arrangement';
+import { EmergencyBanner, OfflineBanner } from './Banners';
+import { Chips } from './Chips';
+import { HeroCard } from './HeroCard';
+import { IdlePanel } from './IdlePanel';
+import { Readout } from './Readout';
+
+function pick(icao24: string): void {
+  sendToSky({ kind: 'pick', icao24 });
+}
+
+/** Sees every touch on its way down, and claims none. */
+function noteTouch(): boolean {
+  sendToSky({ kind: 'touch' });
+  return false;
+}
+
+export function SkyScreen(): ReactElement | null {
+  const isCovered = usePathname() !== '/';
+  const isActive = useSkyService(isCovered);
+  useArrowKeys(!isCovered);
+  const sky = useSky();
+  const { viewpoint, inView, focused, health, sightings } = sky;
+  const idle = useMemo(() => idleOf(sky), [sky]);
+  const unseen = useMemo(() => unseenEmergencies(sightings), [sightings]);
+  const marks = useMemo(() => unseen.map(({ sighting }) => sighting), [unseen]);
+  const { width, height } = useSafeAreaFrame();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const layout = layoutFor(width - left - right, height - top - bottom);
+  if (!viewpoint) return null;
+
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top }}
+      onStartShouldSetResponderCapture={noteTouch}
+    >
+      <EmergencyBanner />
+      <OfflineBanner />
+      <StorageNotice />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingRight: right,
+          paddingBottom: bottom,
+          paddingLeft: left,
+        }}
+        testID="sky"
+      >
+        <Arrangement
+          layout={layout}
+          canSwipe={inView.length > 1}
+          card={<HeroCard sky={sky} idle={idle} density={layout.density} />}
+          scope={
+            <Scope
+              viewpoint={viewpoint}
+              inView={inView}
+              focused={focused}
+              marks={marks}
+              skyNowMs={skyNowMs}
+              isGrey={
+                health.kind === 'holding'
+                  ? health.isGrey
+                  : health.kind !== 'live'
+              }
+              isIdle={idle !== null}
+              isActive={isActive}
+              onPick={pick}
+            />
+          }
+          readout={
+            focused ? (
+              <Readout sighting={focused} layout={layout} />
+            ) : (
+              <IdlePanel
+                justPassed={idle?.justPassed ?? null}
+                density={layout.density}
+              />
+            )
+          }
+          chips={
+            <Chips
+              sky={sky}
+              unseen={unseen}
+              canWrap={layout.kind === 'beside' && layout.density !== 'compact'}
+            />
+          }
+        />
+      </ScrollView>
+    </View>
+  );
+}

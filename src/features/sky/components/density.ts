@@ -1,0 +1,46 @@
+import type { Density } from '../layout';
+
+interface Sizes {
+  readonly titlePt: number;
+  readonly emptyTitlePt: number;
+  readonly namePt: number;
+  readonly cuePt: number;
+  readonly figurePt: number;
+  /** Every card is this tall, so that the scope stays put as they change. */
+  readonly card: string;
+  readonly readout: string;
+  readonly gap: string;
+}
+
+export const SIZES: Readonly<Record<Density, Sizes>> = {
+  compact: {
+    titlePt: 26,
+    emptyTitlePt: 24,
+    namePt: 16,
+    cuePt: 15,
+    figurePt: 16,
+    card: 'min-h-[176px] gap-1 px-5 py-2.5',
+    readout: 'min-h-[76px] px-5 py-1',
+    gap: 'gap-0.5',
+  },
+  regular: {
+    titlePt: 40,
+    emptyTitlePt: 34,
+    namePt: 19,
+    cuePt: 18,
+    figurePt: 21,
+    card: 'min-h-[232px] gap-2 px-5 py-4',
+    readout: 'min-h-[112px] px-5 py-2',
+    gap: 'gap-2',
+  },
+  grand: {
+    titlePt: 68,
+    emptyTitlePt: 48,
+    namePt: 27,
+    cuePt: 25,
+    figurePt: 32,
+    card: 'min-h-[336px] gap-4 px-7 py-6',
+    readout: 'min-h-[200px] px-7 py-4',
+    gap: 'gap-5',
+  },
+};

@@ -1,0 +1,59 @@
+import { clock } from '../../device/clock';
+import { network } from '../../device/network';
+import type { Unwatch } from '../../device/types';
+import { useDemoChoice } from '../../shared/api/backend';
+import { distanceM } from '../../shared/geo/sphere';
+import { fetchTraffic } from '../traffic/fetchTraffic';
+import { startPolling } from '../traffic/poller';
+import { queryArea } from '../traffic/queryArea';
+import { REACHES } from '../visibility/reach';
+import type { Viewpoint } from '../visibility/types';
+import { alertAllowance } from './pro/raiseAlerts';
+import { sendToSky, useSky } from './useSky';
+
+const TICK_MS = 1000;
+/** Past this jump, the last answer may not cover the narrowest reach. */
+const ELSEWHERE_M = 5000;
+
+/** Ticks and polls until stopped. `first` serves until the viewpoint changes. */
+export function followTraffic(first: Viewpoint): Unwatch {
+  let viewpoint = first;
+  let wasOnline: boolean | undefined;
+  const tick = (): void => sendToSky({ kind: 'tick' });
+  tick();
+  const ticker = setInterval(tick, TICK_MS);
+  const poller = startPolling(
+    (signal) => {
+      const rangeM = REACHES[viewpoint.reach].maxDistanceM;
+      const couldAlert = alertAllowance(useSky.getState().traffic.isDemo) > 0;
+      return fetchTraffic(
+        queryArea(viewpoint.spot, rangeM, couldAlert),
+        signal,
+      );
+    },
+    sendToSky,
+    clock.nowMs,
+  );
+  const restart = (): void => {
+    sendToSky({ kind: 'restart' });
+    poller.pollNow();
+  };
+  const stops = [
+    network.watch((isOnline) => {
+      if (wasOnline !== undefined) poller.pollNow();
+      wasOnline = isOnline;
+    }),
+    useDemoChoice.subscribe(restart),
+    useSky.subscribe((sky) => {
+      const before = viewpoint;
+      viewpoint = sky.viewpoint ?? before;
+      if (distanceM(before.spot, viewpoint.spot) > ELSEWHERE_M) restart();
+      else if (viewpoint.reach !== before.reach) poller.pollNow();
+    }),
+  ];
+  return () => {
+    clearInterval(ticker);
+    poller.stop();
+    for (const stop of stops) stop();
+  };
+}
