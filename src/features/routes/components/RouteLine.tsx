@@ -16,7 +16,7 @@ interface PairProps {
 }
 
 /** Every state is two single lines, so the card keeps its height. */
-function Pair({
+export function Pair({
   lines: [main, detail],
   isCompact,
   isMuted = false,
