@@ -28,7 +28,7 @@ function percent<Item>(
   return (100 * total(items.filter(isHit))) / total(items);
 }
 
-/** The yardstick has the same company's former, legal or abbreviated name. */
+/** The yardstick has a former owner, or a former, legal or short name. */
 const OTHERWISE_NAMED =
   'SAS FDX UPS TAM SXD RSC LPE LBT AIJ KAR DTR ARE TBA HKE EFY LXP LNE FDA TPA IWY LAE WIA ACI';
 

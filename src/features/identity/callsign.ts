@@ -1,5 +1,5 @@
 /** Three letters, a digit and up to three more characters. */
-export const AIRLINE_CALLSIGN = /^[A-Z]{3}\d[A-Z\d]{0,3}$/;
+const AIRLINE_CALLSIGN = /^[A-Z]{3}\d[A-Z\d]{0,3}$/;
 
 const READABLE = /^[A-Z\d]{2,8}$/;
 /** Bare digits, one repeated character and what installers leave behind. */
