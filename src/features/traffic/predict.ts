@@ -4,11 +4,10 @@ import type { Height, Motion, Position, Track } from './types';
 
 export const PREDICTS_FOR_S = 20;
 
-/** Turns and changes of speed end, so their rates decay. */
-const TURN_FADE_S = 15;
-const ACCEL_FADE_S = 15;
+const ACCEL_FADE_S = 8;
+/** The path is summed in slices until the turn is over, then in one piece. */
 const SETTLED_AFTER_S = 60;
-const SLICE_S = 10;
+const SLICE_S = 4;
 
 /** A climb or descent holds its rate for a minute, then levels off. */
 const CLIMB_HOLD_S = 60;
@@ -21,11 +20,11 @@ function faded(forS: number, fadeS: number): number {
 }
 
 function turnedDeg(motion: Motion, forS: number): number {
-  return motion.turnDegPerS * faded(forS, TURN_FADE_S);
+  return motion.turnDegPerS * faded(forS, motion.turnFadeS);
 }
 
 /** Where a motion leads. Backwards in time, the way is straight. */
-export function flyOn(motion: Motion, forS: number): LatLon {
+function flyOn(motion: Motion, forS: number): LatLon {
   const { speedMps, courseDeg, turnDegPerS, accelMps2 } = motion;
   if (forS <= 0 || (turnDegPerS === 0 && accelMps2 === 0)) {
     return travel(motion, courseDeg, speedMps * forS);

@@ -1,20 +1,20 @@
 import type { Aircraft } from '../../shared/api/aircraft';
-import { couldClimb, heightOf } from './height';
-import { blendMotion, couldFly, motionOf } from './motion';
-import type { Motion, Track, TrailPoint } from './types';
+import { couldFly, fixOf, isFrozen, withVelocity } from './fix';
+import { couldClimb, heightOf, withRate } from './height';
+import { blendMotion, startMotion } from './motion';
+import type { Fix, Motion, Track, TrailPoint } from './types';
 
 const TRAIL_MS = 180_000;
 /** Feeds round a position's age, so one fix comes back with nearby times. */
 const SAME_FIX_MS = 250;
-const STILL_MPS = 5;
 
-function pointOf({ lat, lon, atMs }: Motion): TrailPoint {
+function pointOf({ lat, lon, atMs }: Fix): TrailPoint {
   return { lat, lon, atMs };
 }
 
 export function startTrack(aircraft: Aircraft): Track {
   const fixAtMs = Date.parse(aircraft.lastSeenAt);
-  const motion = motionOf(aircraft, fixAtMs);
+  const motion = startMotion(fixOf(aircraft, fixAtMs));
   return {
     aircraft,
     fixAtMs,
@@ -22,8 +22,7 @@ export function startTrack(aircraft: Aircraft): Track {
     trail: [pointOf(motion)],
     motion,
     height: heightOf(aircraft, fixAtMs),
-    reported: aircraft,
-    doubtedMotion: null,
+    doubtedFix: null,
     doubtedHeight: null,
   };
 }
@@ -36,33 +35,32 @@ function moved(track: Track, motion: Motion, trail: Track['trail']): Track {
     pointingDeg: track.aircraft.trackDeg ?? track.pointingDeg,
     trail: [...kept, pointOf(motion)],
     motion,
-    reported: track.aircraft,
-    doubtedMotion: null,
+    doubtedFix: null,
   };
 }
 
 function withPosition(track: Track, atMs: number): Track {
-  const { aircraft, motion, reported, doubtedMotion } = track;
-  const fix = motionOf(aircraft, atMs);
-  const isRepeat = fix.lat === reported.lat && fix.lon === reported.lon;
-  if (isRepeat && fix.speedMps > STILL_MPS) return track;
-  if (couldFly(motion, fix)) {
-    return moved(track, blendMotion(motion, fix), track.trail);
+  const { aircraft, motion, doubtedFix } = track;
+  const fix = fixOf(aircraft, atMs);
+  if (isFrozen(motion.fix, fix)) return track;
+  if (couldFly(motion.fix, fix)) {
+    const whole = withVelocity(motion.fix, fix, aircraft);
+    return moved(track, blendMotion(motion, whole), track.trail);
   }
   // The old position was the wrong one, and so was the trail that led to it.
-  if (doubtedMotion && couldFly(doubtedMotion, fix)) {
-    return moved(track, fix, [pointOf(doubtedMotion)]);
+  if (doubtedFix && couldFly(doubtedFix, fix)) {
+    return moved(track, startMotion(fix), [pointOf(doubtedFix)]);
   }
-  return { ...track, doubtedMotion: fix };
+  return { ...track, doubtedFix: fix };
 }
 
 function withHeight(track: Track, atMs: number): Track {
   const { aircraft, height, doubtedHeight } = track;
-  const fix = heightOf(aircraft, atMs);
-  return couldClimb(height, fix) ||
-    (doubtedHeight && couldClimb(doubtedHeight, fix))
-    ? { ...track, height: fix, doubtedHeight: null }
-    : { ...track, doubtedHeight: fix };
+  const sent = heightOf(aircraft, atMs);
+  const from = [height, doubtedHeight].find((h) => h && couldClimb(h, sent));
+  if (!from) return { ...track, doubtedHeight: sent };
+  const whole = aircraft.vertRateFpm === null ? withRate(from, sent) : sent;
+  return { ...track, height: whole, doubtedHeight: null };
 }
 
 /** A late or repeated fix moves nothing, but its squawk and names count. */
@@ -70,7 +68,7 @@ export function followTrack(before: Track, aircraft: Aircraft): Track {
   const atMs = Date.parse(aircraft.lastSeenAt);
   const newestAtMs = Math.max(
     before.fixAtMs,
-    before.doubtedMotion?.atMs ?? 0,
+    before.doubtedFix?.atMs ?? 0,
     (before.doubtedHeight ?? before.height).atMs,
   );
   const track = { ...before, aircraft };

@@ -12,12 +12,20 @@ export interface TrailPoint extends LatLon {
   readonly atMs: number;
 }
 
-/** The filtered state over the ground at the time of the last accepted fix. */
-export interface Motion extends LatLon {
+/** A place and a velocity over the ground. The speed is 0 when unknown. */
+export interface Fix extends LatLon {
   readonly atMs: number;
   readonly speedMps: number;
   readonly courseDeg: number;
+}
+
+/** The filtered state at the time of the last accepted fix. */
+export interface Motion extends Fix {
+  /** That fix as it was reported. */
+  readonly fix: Fix;
   readonly turnDegPerS: number;
+  /** The time constant with which the turn is expected to end. */
+  readonly turnFadeS: number;
   readonly accelMps2: number;
   /** Variance of the position along the course. */
   readonly alongVarM2: number;
@@ -43,10 +51,8 @@ export interface Track {
   readonly trail: readonly TrailPoint[];
   readonly motion: Motion;
   readonly height: Height;
-  /** The last position as it was reported, to recognise a repeat. */
-  readonly reported: LatLon;
   /** Impossible reports, set aside until the next one agrees. */
-  readonly doubtedMotion: Motion | null;
+  readonly doubtedFix: Fix | null;
   readonly doubtedHeight: Height | null;
 }
 
