@@ -22,6 +22,8 @@ const LIGHT = {
   'on-tag': '#FFFFFF',
   stale: '#8F8B86',
   fault: '#B3261E',
+  'open-sky': '#EDE5D6',
+  wall: '#5A4E42',
 };
 
 export type Hue = keyof typeof LIGHT;
@@ -51,6 +53,8 @@ const DARK: Palette = {
   'on-tag': '#1A1510',
   stale: '#77736E',
   fault: '#F2958C',
+  'open-sky': '#72614E',
+  wall: '#100D08',
 };
 
 export const PALETTES: Readonly<Record<'light' | 'dark', Palette>> = {

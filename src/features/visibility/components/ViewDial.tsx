@@ -61,8 +61,8 @@ export function ViewDial({
           const hidden = HIDDEN[sectors[octant] ?? 'open'];
           return (
             <G key={octant} transform={`rotate(${octant * 45})`}>
-              <Path d={WHOLE} fill={palette.well} />
-              {hidden && <Path d={hidden} fill={palette.pencil} />}
+              <Path d={WHOLE} fill={palette['open-sky']} />
+              {hidden && <Path d={hidden} fill={palette.wall} />}
               <Path
                 d={WHOLE}
                 fill="none"
@@ -85,7 +85,7 @@ export function ViewDial({
         >
           <Words
             size="control"
-            hue={sectors[octant] === 'blocked' ? 'page' : 'print'}
+            hue={sectors[octant] === 'blocked' ? 'hero-print' : 'print'}
             maxFontSizeMultiplier={1.5}
           >
             {POINTS[octant]}

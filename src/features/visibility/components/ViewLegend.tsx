@@ -4,9 +4,9 @@ import { Words } from '../../../shared/components/Words';
 import { OBSTRUCTIONS } from './viewWording';
 
 const SWATCHES = [
-  ['open', 'bg-well'],
-  ['partly', 'border-pencil border-t-[5px] bg-well'],
-  ['blocked', 'bg-pencil'],
+  ['open', 'bg-open-sky'],
+  ['partly', 'border-wall border-t-[5px] bg-open-sky'],
+  ['blocked', 'bg-wall'],
 ] as const;
 
 export function ViewLegend(): ReactElement {
