@@ -9,7 +9,11 @@ function asVariables(palette: Palette): Record<string, string> {
 }
 
 export default {
-  content: ['./app/**/*.tsx', './src/**/*.tsx'],
+  content: [
+    './app/**/*.tsx',
+    './src/**/components/*.{ts,tsx}',
+    './src/**/*.tsx',
+  ],
   presets: [require('nativewind/preset')],
   darkMode: 'media',
   theme: {

@@ -20,6 +20,7 @@ export function exportApp(
   }
   execFileSync(process.execPath, [EXPO_CLI, 'export', ...options], {
     env: { ...process.env, ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    // Quiet unless it fails: the error then carries its output.
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
 }

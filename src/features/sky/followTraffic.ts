@@ -8,7 +8,7 @@ import { startPolling } from '../traffic/poller';
 import { queryArea } from '../traffic/queryArea';
 import { REACHES } from '../visibility/reach';
 import type { Viewpoint } from '../visibility/types';
-import { alertAllowance } from './pro/raiseAlerts';
+import { couldAlertFire } from './pro/raiseAlerts';
 import { sendToSky, useSky } from './useSky';
 
 const TICK_MS = 1000;
@@ -25,9 +25,8 @@ export function followTraffic(first: Viewpoint): Unwatch {
   const poller = startPolling(
     (signal) => {
       const rangeM = REACHES[viewpoint.reach].maxDistanceM;
-      const couldAlert = alertAllowance(useSky.getState().traffic.isDemo) > 0;
       return fetchTraffic(
-        queryArea(viewpoint.spot, rangeM, couldAlert),
+        queryArea(viewpoint.spot, rangeM, couldAlertFire()),
         signal,
       );
     },

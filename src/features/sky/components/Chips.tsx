@@ -8,6 +8,7 @@ import { closerLine, unseenEmergencyLine } from '../../focus/wording';
 import { identify } from '../../identity/identify';
 import { ApproximateChip } from '../../observer/components/ApproximateChip';
 import { usePreferences } from '../../settings/usePreferences';
+import { MyViewChip } from '../../visibility/components/MyViewChip';
 import type { SkyState } from '../types';
 import { sendToSky } from '../useSky';
 import { SKY } from '../wording';
@@ -51,6 +52,7 @@ export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
           testID="chip-closer"
         />
       )}
+      <MyViewChip />
       <ApproximateChip />
       {isDemoChosen && (
         <Pill
