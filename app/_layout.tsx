@@ -4,9 +4,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useObserverService } from '../src/features/observer/useObserverService';
+import { useProServices } from '../src/features/sky/pro/useProServices';
 import { useStorageReady } from '../src/features/sky/pro/useStorageReady';
+import { startCrashReports } from '../src/shared/crash/reports';
 import { usePalette } from '../src/shared/design/usePalette';
 import { useTypefaces } from '../src/shared/design/useTypefaces';
+
+export { CrashScreen as ErrorBoundary } from '../src/shared/crash/CrashScreen';
+
+startCrashReports();
 
 export const unstable_settings = { anchor: 'index' };
 
@@ -19,6 +25,7 @@ export default function Root(): ReactElement | null {
 function Screens(): ReactElement {
   const palette = usePalette();
   useObserverService();
+  useProServices();
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />

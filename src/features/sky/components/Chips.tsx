@@ -9,6 +9,7 @@ import { identify } from '../../identity/identify';
 import { ApproximateChip } from '../../observer/components/ApproximateChip';
 import { usePreferences } from '../../settings/usePreferences';
 import { MyViewChip } from '../../visibility/components/MyViewChip';
+import { AlertChip } from '../pro/AlertChip';
 import type { SkyState } from '../types';
 import { sendToSky } from '../useSky';
 import { SKY } from '../wording';
@@ -44,6 +45,7 @@ export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
           testID="chip-emergency"
         />
       ))}
+      <AlertChip />
       {closer && heard && (
         <Pill
           glyph="sound"

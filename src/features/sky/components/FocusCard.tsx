@@ -1,10 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { Panel } from '../../../shared/components/Panel';
 import { identify } from '../../identity/identify';
-import { RouteLine } from '../../routes/components/RouteLine';
-import { useRoute } from '../../routes/useRoute';
 import type { Sighting } from '../../visibility/types';
 import type { Density } from '../layout';
+import { GatedRoute } from '../pro/GatedRoute';
 import { cardSentence } from '../wording';
 import { SIZES } from './density';
 import { LookCue } from './LookCue';
@@ -29,7 +28,7 @@ export function FocusCard({ sighting, density }: FocusCardProps): ReactElement {
         sentence={cardSentence(identity, sighting)}
         density={density}
       />
-      <RouteLine state={useRoute(sighting)} isCompact={density === 'compact'} />
+      <GatedRoute sighting={sighting} isCompact={density === 'compact'} />
       <LookCue sighting={sighting} density={density} />
     </Panel>
   );

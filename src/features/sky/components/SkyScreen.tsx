@@ -10,6 +10,7 @@ import { unseenEmergencies } from '../../focus/emergency';
 import { Scope } from '../../scope/components/Scope';
 import { layoutFor } from '../layout';
 import { idleOf } from '../outlook';
+import { useInboundMarks } from '../pro/raiseAlerts';
 import { useArrowKeys } from '../useArrowKeys';
 import { sendToSky, skyNowMs, useSky } from '../useSky';
 import { useSkyService } from '../useSkyService';
@@ -38,7 +39,11 @@ export function SkyScreen(): ReactElement | null {
   const { viewpoint, inView, focused, health, sightings } = sky;
   const idle = useMemo(() => idleOf(sky), [sky]);
   const unseen = useMemo(() => unseenEmergencies(sightings), [sightings]);
-  const marks = useMemo(() => unseen.map(({ sighting }) => sighting), [unseen]);
+  const inbound = useInboundMarks();
+  const marks = useMemo(
+    () => [...new Set([...unseen.map(({ sighting }) => sighting), ...inbound])],
+    [unseen, inbound],
+  );
   const { width, height } = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layout = layoutFor(width - left - right, height - top - bottom);

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Press } from '../../../shared/components/Press';
-import { Words } from '../../../shared/components/Words';
 import { identify } from '../../identity/identify';
 import { useEntitlement } from '../../pro/useEntitlement';
 import { openPaywall } from '../../pro/usePaywall';
-import { RouteLine } from '../../routes/components/RouteLine';
+import { Pair, RouteLine } from '../../routes/components/RouteLine';
 import { useRoute } from '../../routes/useRoute';
 import type { Sighting } from '../../visibility/types';
 import { useFreeRoute } from './freeRoute';
@@ -38,23 +37,7 @@ export function GatedRoute({
       testID="route-card"
     >
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Words
-            size={isCompact ? 'control' : 'heading'}
-            hue="hero-pencil"
-            numberOfLines={1}
-          >
-            {LOCKED_ROUTE[0]}
-          </Words>
-          <Words
-            size="note"
-            hue="hero-pencil"
-            numberOfLines={1}
-            style={isCompact && { fontSize: 12, lineHeight: 16 }}
-          >
-            {LOCKED_ROUTE[1]}
-          </Words>
-        </View>
+        <Pair lines={LOCKED_ROUTE} isCompact={isCompact} isMuted />
         <Glyph name="lock" hue="hero-pencil" />
       </View>
     </Press>
