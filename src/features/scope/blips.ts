@@ -27,8 +27,10 @@ export interface Plotting {
 }
 
 export const AHEAD_MS = 250;
-export const FRAME_PER_SIZE = 1.45;
+/** With more blips than this, none can be kept clear of the others. */
+export const PACKED = 80;
 
+const FRAME_PER_SIZE = 1.75;
 const LONGEST_STEP_PT = 1.45;
 const STALE_MS = 30_000;
 
@@ -52,7 +54,7 @@ export function plotBlip(
   const ahead = poseAt(member.eased, nowMs + AHEAD_MS);
   const at = project(pose);
   const isFramed = member.standing !== 'ordinary';
-  const ownPt = isFramed ? 8 * dial.markScale : crowdPt;
+  const ownPt = isFramed ? 7 * dial.markScale : crowdPt;
   const sizePt = isFocus && !isFramed ? 11 * dial.markScale : ownPt;
   const turnDeg = signedDeg((ahead.pointingDeg ?? 0) - (pose.pointingDeg ?? 0));
   const tipPt = Math.abs(turnDeg) * RAD_PER_DEG * sizePt;

@@ -38,7 +38,7 @@ interface Box {
 }
 
 const SMALLEST_PT = 260;
-const NOTE_PT = 32;
+const NOTE_PT = 18;
 
 /** The largest dial for a box, and the frame round it whose corners hold the knobs. */
 export function fitDial(

@@ -12,9 +12,9 @@ export interface Trail {
 }
 
 /** Each stretch between two ages is drawn fainter than the one before. */
-export const TRAIL_AGES_S = [10, 20, 30, 40, 50];
+const TRAIL_AGES_S = [10, 20, 30, 40, 50];
 /** Close together at first, where a stretched centre bends the line most. */
-export const FOCUS_TRAIL_AGES_S = Array.from(
+const FOCUS_TRAIL_AGES_S = Array.from(
   { length: 30 },
   (_, index) => 180 * ((index + 1) / 30) ** 1.6,
 );

@@ -25,6 +25,7 @@ export const CENTRE_WORDS = {
 export const ORIENTATION_WORDS = {
   north: { caption: 'North up', action: 'Switch to heading up' },
   heading: { caption: 'Heading up', action: 'Switch to north up' },
+  fallback: { caption: 'North up', action: 'Stop trying the compass' },
 };
 
 const STANDING_WORDS = {
@@ -52,10 +53,6 @@ export function spokenRow(
   ]
     .filter(Boolean)
     .join(', ');
-}
-
-export function northUpNote(why: string): string {
-  return `${why}, so north is up`;
 }
 
 export function fartherLine(count: number): string {

@@ -25,7 +25,12 @@ const HUES: Readonly<Record<Voice, Hue>> = {
 };
 
 /** Clear enough to read over, thin enough to show a blip beneath. */
-const PLATE_ALPHA = 'D9';
+const PLATE_ALPHA = 'BF';
+
+const FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 250,
+};
 
 interface CaptionProps {
   readonly label: Label;
@@ -68,7 +73,7 @@ export const Caption = memo(function Caption({
     backgroundColor: palette.panel + PLATE_ALPHA,
   };
   return (
-    <Animated.View style={[PIVOT, OWN_LAYER, upright]}>
+    <Animated.View style={[PIVOT, OWN_LAYER, FADE_IN, upright]}>
       {leader && (
         <View
           style={{

@@ -1,8 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { usePalette } from '../../../shared/design/usePalette';
 import { headingDeg } from '../../observer/useHeading';
-import { Beam } from './Beam';
+import { wedgePath } from '../drawing/paths';
+import { Canvas } from './Canvas';
 import { OWN_LAYER, squareAround } from './pivot';
 
 const HALF_WIDTH_DEG = 28;
@@ -13,6 +15,8 @@ export const Facing = memo(function Facing({
 }: {
   readonly radiusPt: number;
 }): ReactElement {
+  const { pencil } = usePalette();
+  const id = useId();
   const turning = useAnimatedStyle(() => ({
     transform: [{ rotate: `${headingDeg.get()}deg` }],
   }));
@@ -21,15 +25,27 @@ export const Facing = memo(function Facing({
       testID="scope-facing"
       style={[squareAround(radiusPt), OWN_LAYER, turning]}
     >
-      <Beam
-        radiusPt={radiusPt}
-        fromDeg={-HALF_WIDTH_DEG}
-        toDeg={HALF_WIDTH_DEG}
-        colour={usePalette().print}
-        opacity={0.4}
-        strongAt={{ x: 0, y: 0 }}
-        goneAt={{ x: 0, y: -radiusPt * 0.95 }}
-      />
+      <Canvas radiusPt={radiusPt}>
+        <Defs>
+          <RadialGradient
+            id={id}
+            gradientUnits="userSpaceOnUse"
+            cx={0}
+            cy={0}
+            fx={0}
+            fy={0}
+            r={radiusPt}
+          >
+            <Stop offset={0} stopColor={pencil} stopOpacity={0.4} />
+            <Stop offset={0.5} stopColor={pencil} stopOpacity={0.16} />
+            <Stop offset={1} stopColor={pencil} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Path
+          d={wedgePath(-HALF_WIDTH_DEG, HALF_WIDTH_DEG, radiusPt)}
+          fill={`url(#${id})`}
+        />
+      </Canvas>
     </Animated.View>
   );
 });

@@ -54,7 +54,6 @@ export const Instrument = memo(function Instrument({
               className="rounded-full bg-panel"
               style={squareAround(facePt)}
             />
-            {isSweeping && <Sweep radiusPt={facePt} />}
             <Animated.View
               testID="scope-turning"
               style={[PIVOT, OWN_LAYER, turn.dial]}
@@ -66,6 +65,7 @@ export const Instrument = memo(function Instrument({
                 upright={turn.upright}
               />
             </Animated.View>
+            {isSweeping && <Sweep radiusPt={facePt} />}
           </Pin>
         </View>
       </View>

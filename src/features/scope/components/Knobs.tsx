@@ -6,12 +6,15 @@ import { Knob } from './Knob';
 
 interface KnobsProps {
   readonly scale: number;
+  /** Heading-up is chosen, but there is no compass. */
+  readonly isFallback: boolean;
   readonly isZoomed: boolean;
   readonly onZoom: (zoom: number) => void;
 }
 
 export const Knobs = memo(function Knobs({
   scale,
+  isFallback,
   isZoomed,
   onZoom,
 }: KnobsProps): ReactElement {
@@ -34,8 +37,8 @@ export const Knobs = memo(function Knobs({
       </View>
       <View className="absolute right-0 bottom-0">
         <Knob
-          {...ORIENTATION_WORDS[orientation]}
-          glyph={orientation === 'north' ? 'north' : 'compass'}
+          {...ORIENTATION_WORDS[isFallback ? 'fallback' : orientation]}
+          glyph={orientation === 'north' || isFallback ? 'north' : 'compass'}
           scale={scale}
           testID="scope-orientation"
           onPress={() =>

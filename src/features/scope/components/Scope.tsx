@@ -6,7 +6,6 @@ import { usePreferences } from '../../settings/usePreferences';
 import { dialOf, fitDial } from '../dial';
 import { createDrawLoop } from '../drawLoop';
 import type { ScopeSky } from '../types';
-import { northUpNote } from '../wording';
 import { Instrument } from './Instrument';
 import { Knobs } from './Knobs';
 import { SpokenList } from './SpokenList';
@@ -80,18 +79,19 @@ export function Scope(props: ScopeProps): ReactElement {
           />
           <Knobs
             scale={Math.min(1.3, Math.max(1, dial.markScale))}
+            isFallback={hasNote}
             isZoomed={zoom !== 1}
             onZoom={setZoom}
           />
           {hasNote && (
-            <View className="pointer-events-none absolute inset-x-[68px] bottom-0 items-center">
+            <View className="pointer-events-none absolute inset-x-[64px] bottom-0 items-center">
               <Text
                 role="status"
                 testID="scope-note"
                 maxFontSizeMultiplier={1.3}
-                className="overflow-hidden rounded-[10px] bg-page px-2 text-center font-plain text-[12px] text-pencil leading-[15px]"
+                className="overflow-hidden rounded-[7px] bg-page px-0.5 text-center font-plain text-[11px] text-pencil leading-[14px]"
               >
-                {northUpNote(compass.why)}
+                {compass.why}
               </Text>
             </View>
           )}

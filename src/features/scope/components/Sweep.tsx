@@ -7,15 +7,21 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
 import { usePalette } from '../../../shared/design/usePalette';
-import { RAD_PER_DEG } from '../../../shared/geo/angles';
+import { linePath, wedgePath } from '../drawing/paths';
 import { polar } from '../projection';
-import { Beam } from './Beam';
+import { Canvas } from './Canvas';
 import { OWN_LAYER, squareAround } from './pivot';
 
 const ROUND = { duration: 9000, easing: Easing.linear };
-const WIDTH_DEG = 64;
-const CENTRE = { x: 0, y: 0 };
+const WIDTH_DEG = 90;
+const SLICE_DEG = 1.5;
+/** SVG has no conic gradient, so thin slices make one. */
+const SLICES = Array.from({ length: WIDTH_DEG / SLICE_DEG }, (_, index) => ({
+  fromDeg: index * SLICE_DEG,
+  opacity: 0.26 * (((index + 1) * SLICE_DEG) / WIDTH_DEG) ** 2.2,
+}));
 
 /** Drawn once and turned on the UI thread. Reduced motion leaves it still. */
 export const Sweep = memo(function Sweep({
@@ -23,6 +29,7 @@ export const Sweep = memo(function Sweep({
 }: {
   readonly radiusPt: number;
 }): ReactElement {
+  const { beacon } = usePalette();
   const turnDeg = useSharedValue(0);
   useEffect(() => {
     turnDeg.set(withRepeat(withTiming(360, ROUND), -1));
@@ -36,15 +43,22 @@ export const Sweep = memo(function Sweep({
       testID="scope-sweep"
       style={[squareAround(radiusPt), OWN_LAYER, turning]}
     >
-      <Beam
-        radiusPt={radiusPt}
-        fromDeg={0}
-        toDeg={WIDTH_DEG}
-        colour={usePalette().beacon}
-        opacity={0.42}
-        strongAt={polar(90, radiusPt * Math.sin(WIDTH_DEG * RAD_PER_DEG))}
-        goneAt={CENTRE}
-      />
+      <Canvas radiusPt={radiusPt}>
+        {SLICES.map(({ fromDeg, opacity }) => (
+          <Path
+            key={fromDeg}
+            d={wedgePath(fromDeg, fromDeg + SLICE_DEG, radiusPt)}
+            fill={beacon}
+            fillOpacity={opacity}
+          />
+        ))}
+        <Path
+          d={linePath([polar(WIDTH_DEG, 0), polar(WIDTH_DEG, radiusPt)])}
+          stroke={beacon}
+          strokeOpacity={0.7}
+          strokeWidth={1.5}
+        />
+      </Canvas>
     </Animated.View>
   );
 });

@@ -3,6 +3,7 @@ import type { Blip } from '../blips';
 import type { Dial } from '../dial';
 import type { Standing } from '../roster';
 import type { Layer } from './layer';
+import { levelsOf, TOP_LEVEL } from './levels';
 import { FRAMES, SILHOUETTES } from './outlines';
 import { circlePath, outlinePath } from './paths';
 
@@ -46,6 +47,7 @@ function groupLayers(
   id: string,
   group: [Blip, ...Blip[]],
   dial: Dial,
+  isOver: boolean,
 ): Layer[] {
   const [first] = group;
   const { standing, isOutOfView } = first.member;
@@ -57,7 +59,16 @@ function groupLayers(
   const bodies: Layer = isOutOfView
     ? { id, d, stroke: hue, widthPt, opacity }
     : { id, d, fill: isAmber ? 'on-amber' : hue, opacity };
-  if (standing === 'ordinary') return [bodies];
+  if (standing === 'ordinary') {
+    const edge: Layer = {
+      id: `${id}-edge`,
+      d,
+      stroke: 'panel',
+      widthPt: 2 * dial.markScale,
+      opacity,
+    };
+    return isOver ? [edge, bodies] : [bodies];
+  }
   const framePath = (blip: Blip): string =>
     outlinePath(FRAMES[standing], blip, blip.pointingDeg ?? 0, blip.sizePt);
   const frames: Layer = {
@@ -74,20 +85,24 @@ function groupLayers(
 
 const STACK = Object.keys(HUES);
 
-/** A few paths for any number of blips: one for each paint in use. */
+/** A few paths for any number of blips: one for each paint and level in use. */
 export function blipLayers(blips: readonly Blip[], dial: Dial): Layer[] {
+  const levels = levelsOf(blips);
   const groups = new Map<string, [Blip, ...Blip[]]>();
   for (const blip of blips) {
-    const paint = paintOf(blip);
+    const level = levels.get(blip);
+    const paint = level ? `${paintOf(blip)}-over-${level}` : paintOf(blip);
     const group = groups.get(paint);
     if (group) group.push(blip);
     else groups.set(paint, [blip]);
   }
-  const height = ({ member }: Blip): number => STACK.indexOf(member.standing);
+  const height = (blip: Blip): number =>
+    STACK.indexOf(blip.member.standing) * (TOP_LEVEL + 1) +
+    (levels.get(blip) ?? 0);
   return [...groups]
     .sort(([, [a]], [, [b]]) => height(a) - height(b))
     .flatMap(([paint, group]) => {
       const id = `${group[0].isFocus ? 'focus' : 'blips'}-${paint}`;
-      return groupLayers(id, group, dial);
+      return groupLayers(id, group, dial, levels.has(group[0]));
     });
 }

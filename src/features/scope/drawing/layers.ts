@@ -8,7 +8,7 @@ import { circlePath, linePath, wedgePath } from './paths';
 import { trailLayers } from './trailLayers';
 
 const CENTRE = { x: 0, y: 0 };
-const SHADES = { partly: 0.07, blocked: 0.16 } as const;
+const SHADES = { partly: 0.35, blocked: 0.8 } as const;
 
 /** The wedges start at the observer, so they are true only from the centre. */
 function shadeLayers({ input, glide }: Plot): Layer[] {
@@ -23,7 +23,7 @@ function shadeLayers({ input, glide }: Plot): Layer[] {
           : '',
       )
       .join(''),
-    fill: 'pencil',
+    fill: 'well',
     opacity,
   }));
 }
@@ -32,9 +32,9 @@ function ringLayers({ rings, input }: Plot): Layer[] {
   return rings.map(({ text, radiusPt, opacity }) => ({
     id: `ring-${text}`,
     d: circlePath(CENTRE, radiusPt),
-    stroke: 'pencil',
+    stroke: 'ring',
     widthPt: input.dial.markScale,
-    opacity: Math.round(opacity * 5) / 20,
+    opacity: Math.round(opacity * 5) / 5,
   }));
 }
 
@@ -69,8 +69,8 @@ function courseLayers(focus: Blip, plot: Plot): Layer[] {
 
 function focusRingLayers(focus: Blip, { input }: Plot): Layer[] {
   const d = circlePath(focus, focus.radiusPt - input.dial.markScale);
-  const hue = hueOf(focus);
-  const stroke = hue === 'stale' || hue === 'amber-print' ? hue : 'beacon';
+  const live = focus.member.standing === 'emergency' ? 'amber' : 'beacon';
+  const stroke = focus.isStale ? 'stale' : live;
   const widthPt = 2 * input.dial.markScale;
   return [
     { id: 'focus-veil', d, fill: 'panel', opacity: 0.78 },
@@ -90,7 +90,6 @@ export function layersOf(plot: Plot): Layer[] {
     ...blipLayers(others, dial),
     ...(focus ? courseLayers(focus, plot) : []),
     ...(focus ? focusRingLayers(focus, plot) : []),
-    ...blipLayers(focus ? [focus] : [], dial),
     {
       id: 'observer',
       d: circlePath(observer, (OBSERVER_DOT_PT - 1) * dial.markScale),
@@ -98,6 +97,7 @@ export function layersOf(plot: Plot): Layer[] {
       stroke: 'panel',
       widthPt: 2 * dial.markScale,
     },
+    ...blipLayers(focus ? [focus] : [], dial),
   ];
   return layers.filter(({ d }) => d !== '');
 }

@@ -50,7 +50,7 @@ export const SILHOUETTES: Readonly<Record<Shape, Half>> = {
 
 /** Drawn round a silhouette, so that colour is never the only cue. */
 export const FRAMES = {
-  emergency: [0, -18, 15.6, 10.5, 0, 10.5],
-  military: [0, -15.5, 15.5, 0, 0, 15.5],
-  special: [0, -14, 12.1, -7, 12.1, 7, 0, 14],
+  emergency: [0, -20.5, 17.7, 11, 0, 11],
+  military: [0, -18, 18, 0, 0, 18],
+  special: [0, -17, 14.7, -8.5, 14.7, 8.5, 0, 17],
 } as const;

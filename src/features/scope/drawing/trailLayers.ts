@@ -1,20 +1,16 @@
 import type { Plot } from '../plot';
-import { FOCUS_TRAIL_AGES_S } from '../trails';
 import type { Point } from '../types';
 import { hueOf } from './blipLayers';
 import type { Layer } from './layer';
 import { linePath } from './paths';
 
 const TONES = [1, 0.72, 0.48, 0.28, 0.12];
-const FOCUS_STEPS = FOCUS_TRAIL_AGES_S.length / TONES.length;
 
 /** Cuts a trail into one stretch for each tone. */
-function stretch(
-  points: readonly Point[],
-  tone: number,
-  steps: number,
-): string {
-  return linePath(points.slice(tone * steps, (tone + 1) * steps + 1));
+function stretch(points: readonly Point[], tone: number): string {
+  const cut = (at: number): number =>
+    Math.ceil((at * (points.length - 1)) / TONES.length);
+  return linePath(points.slice(cut(tone), cut(tone + 1) + 1));
 }
 
 export function trailLayers({ trails, input }: Plot): Layer[] {
@@ -24,14 +20,14 @@ export function trailLayers({ trails, input }: Plot): Layer[] {
   return TONES.flatMap((strength, tone): Layer[] => [
     {
       id: `trails-${tone}`,
-      d: others.map(({ points }) => stretch(points, tone, 1)).join(''),
+      d: others.map(({ points }) => stretch(points, tone)).join(''),
       stroke: input.isGrey ? 'stale' : 'pencil',
       widthPt: 1.4 * markScale,
-      opacity: 0.42 * strength,
+      opacity: 0.55 * strength,
     },
     {
       id: `focus-trail-${tone}`,
-      d: own ? stretch(own.points, tone, FOCUS_STEPS) : '',
+      d: own ? stretch(own.points, tone) : '',
       stroke: own && hueOf(own.blip),
       widthPt: 2.4 * markScale,
       opacity: 0.7 * strength,

@@ -1,3 +1,4 @@
+import { PACKED } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
 import type { Plot } from '../plot';
 import { polar, rotator } from '../projection';
@@ -25,9 +26,16 @@ export interface Floor {
   readonly isPacked: boolean;
 }
 
-const COSTS = { blip: 1.5, notable: 5, closest: 1.5, line: 0.12 };
+/** Dearer than any seat that hides no blip. */
+export const HIDING_COST = 10;
+
+const COSTS = {
+  blip: HIDING_COST,
+  notable: 2 * HIDING_COST,
+  closest: 3,
+  line: 0.25,
+};
 const SIGHT_LINE_SHARES = [0.15, 0.3, 0.45, 0.6, 0.75, 0.9];
-const PACKED = 80;
 
 /** The focus's lines, as dots that a label would rather not hide. */
 function lineDots({ focus, observer, course, trails }: Plot): Point[] {
@@ -60,7 +68,7 @@ export function floorOf(plot: Plot, upDeg: number): Floor {
   let clutter: Clutter[] | undefined;
   const gather = (): Clutter[] => [
     ...blips.map((blip) => ({
-      room: disc(blip, blip.radiusPt * 0.8),
+      room: disc(blip, blip.radiusPt * 0.85),
       cost: blip.member.standing === 'ordinary' ? COSTS.blip : COSTS.notable,
     })),
     ...lineDots(plot).map((at) => ({ room: disc(at, 2), cost: COSTS.line })),

@@ -1,3 +1,4 @@
+import type { Blip } from '../blips';
 import { foremost, importanceOf, isNoteworthy } from '../importance';
 import type { Plot } from '../plot';
 import { floorOf } from './floor';
@@ -8,7 +9,7 @@ import {
   ringRequest,
 } from './requests';
 import { type Label, labelAt } from './seating';
-import { renew, type Tenure } from './tenure';
+import { type Need, renew, type Tenure } from './tenure';
 
 export interface Layout {
   readonly upDeg: number;
@@ -55,16 +56,17 @@ export function nextLayout(
 
   const labels: Label[] = [];
   const tenures = new Map<string, Tenure>();
-  const isGliding = plot.glide !== null;
-  const place = (request: Request, isSpare = false): boolean => {
+  const moment = { nowMs, upDeg, isGliding: plot.glide !== null };
+  const place = (request: Request, need: Need): boolean => {
     const { key } = request;
     floor.claims.delete(key);
-    const was = tenures.get(key) ?? before.get(key);
-    const { label, tenure } = renew(request, was, floor, {
-      nowMs,
-      isGliding,
-      isSpare,
-    });
+    const { label, tenure } = renew(
+      request,
+      need,
+      before.get(key),
+      floor,
+      moment,
+    );
     tenures.set(key, tenure);
     if (label) {
       labels.push(label);
@@ -73,22 +75,20 @@ export function nextLayout(
     return label !== null;
   };
 
-  place(observerRequest(plot));
-  let count = 0;
-  const waiting = aircraft.filter((blip) => {
-    if (count >= most) return false;
-    const isSeated = place(blipRequest(blip, plot), !isNoteworthy(blip));
-    if (isSeated) count++;
-    return !isSeated;
-  });
-  floor.claims.clear();
-  for (const blip of waiting) {
-    if (count >= FEWEST) break;
-    tenures.delete(blip.icao24);
-    if (place(blipRequest(blip, plot))) count++;
-  }
+  place(observerRequest(plot), 'needed');
+  const unseated = new Set(aircraft);
+  const fillTo = (count: number, needOf: (blip: Blip) => Need): void => {
+    for (const blip of unseated) {
+      if (aircraft.length - unseated.size >= count) break;
+      if (place(blipRequest(blip, plot), needOf(blip))) unseated.delete(blip);
+    }
+    floor.claims.clear();
+  };
+  fillTo(most, (blip) => (isNoteworthy(blip) ? 'needed' : 'spare'));
+  fillTo(FEWEST, () => 'wanted');
+  fillTo(FEWEST, () => 'needed');
   for (const ring of plot.rings) {
-    if (ring.opacity > 0.5) place(ringRequest(ring, plot));
+    if (ring.opacity > 0.5) place(ringRequest(ring, plot), 'needed');
   }
   return { upDeg, labels, tenures };
 }

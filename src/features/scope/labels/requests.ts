@@ -45,10 +45,11 @@ export interface Request {
 
 const SIDES_DEG = [90, 270, 45, 135, 315, 225, 180, 0];
 const LEADERS_PT = [6, 17, 30];
-const RING_SEATS_DEG = [
-  150, 165, 135, 195, 210, 120, 225, 30, 330, 45, 315, 15, 345, 60, 300, 240,
-  105, 255, 75, 285,
-];
+/** From south-southeast outward both ways, so that the labels line up when they can. */
+const RING_SEATS_DEG = Array.from(
+  { length: 24 },
+  (_, index) => 150 + Math.ceil(index / 2) * (index % 2 ? 15 : -15),
+);
 
 function around(
   anchor: Point,
@@ -132,7 +133,7 @@ export function ringRequest({ text, radiusPt }: Ring, plot: Plot): Request {
         anchor: polar(RING_SEATS_DEG[index] ?? 0, radiusPt),
         offset: { x: 0, y: 0 },
         leader: null,
-        cost: index * 0.03,
+        cost: Math.sqrt(index) * 0.6,
       };
     },
   };

@@ -1,3 +1,4 @@
+import { polar } from '../projection';
 import { HORIZONS_S } from './drift';
 import type { Floor } from './floor';
 import type { Request, Seat } from './requests';
@@ -14,10 +15,10 @@ export interface Label {
 const KEEP_GAP_PT = 1;
 /** Wider than the gap that keeps a seat, so that a new seat is not lost at once. */
 const TAKE_GAP_PT = 3;
-const EVICTION_COST = 10;
+const EVICTION_COST = 15;
 /** For a seat that is lost at once; less, the longer it lasts. */
 const SHORT_LIFE_COST = 5;
-const LATER_COVER_SHARE = 0.25;
+const LATER_COVER_SHARE = 0.07;
 /** A move must save at least this. */
 const WORTH_MOVING = 2;
 
@@ -49,10 +50,25 @@ export function fits({ room }: Label, floor: Floor, isNew: boolean): boolean {
   );
 }
 
-export function coverCost({ room }: Label, floor: Floor): number {
+/** What the label hides, and half of what its leader crosses. */
+export function coverCost({ room, seat }: Label, floor: Floor): number {
+  const { leader, offset } = seat;
+  const middle =
+    leader && polar(leader.bearingDeg, (leader.fromPt + leader.toPt) / 2);
+  const stem = leader &&
+    middle && {
+      ...room,
+      x: room.x - offset.x + middle.x,
+      y: room.y - offset.y + middle.y,
+      halfWidthPt: 0,
+      halfHeightPt: 0,
+      radiusPt: (leader.toPt - leader.fromPt) / 4,
+    };
   let total = 0;
   for (const { room: other, cost } of floor.clutter()) {
+    if (other.anchor === room.anchor) continue;
     if (touches(room, other, 0)) total += cost;
+    else if (stem && touches(stem, other, 0)) total += cost / 2;
   }
   return total;
 }

@@ -1,61 +1,76 @@
-import type { Floor } from './floor';
+import { signedDeg } from '../../../shared/geo/angles';
+import { type Floor, HIDING_COST } from './floor';
 import type { Request } from './requests';
 import { bestSeat, coverCost, fits, type Label, labelAt } from './seating';
 
 /** What a label remembers between frames, shown or not. */
 export interface Tenure {
   readonly seatIndex: number | null;
+  /** The bearing that was up when it took that seat. */
+  readonly upDeg: number;
   readonly isShown: boolean;
   /** Until then it stays as it is, unless something runs into it. */
   readonly reviewAtMs: number;
 }
 
-export interface Terms {
+/**
+ * How badly a label is wanted. A `spare` one neither changes side nor squeezes
+ * in, a `wanted` one may change side, and a `needed` one may even hide a blip.
+ */
+export type Need = 'spare' | 'wanted' | 'needed';
+
+export interface Moment {
   readonly nowMs: number;
+  readonly upDeg: number;
   readonly isGliding: boolean;
-  /** Others can carry the labels, so this one neither moves nor squeezes in. */
-  readonly isSpare: boolean;
 }
 
+const COST_LIMITS: Readonly<Record<Need, number>> = {
+  spare: 4,
+  wanted: HIDING_COST,
+  needed: Number.POSITIVE_INFINITY,
+};
 const AFTER_MOVE_MS = 12_000;
 const REVIEW_MS = 2000;
-/** More than one blip's worth. */
-const SMOTHERED_COST = 2.5;
-const GOOD_SEAT_COST = 4;
+/** Once the dial has turned this far, the old side means nothing. */
+const TURNED_DEG = 30;
 
 function choose(
   request: Request,
+  need: Need,
   was: Tenure | undefined,
   floor: Floor,
-  { nowMs, isGliding, isSpare }: Terms,
+  { nowMs, upDeg, isGliding }: Moment,
 ): Label | null {
+  const limit = COST_LIMITS[need];
+  if (!was) return isGliding ? null : bestSeat(request, null, floor, limit);
   const old =
-    was && was.seatIndex !== null
-      ? labelAt(request, was.seatIndex, floor)
-      : null;
-  const held = old && fits(old, floor, !was?.isShown) ? old : null;
-  const shown = was?.isShown ? held : null;
-  if (isGliding) return shown;
-  const isSettled = was !== undefined && nowMs < was.reviewAtMs;
-  if (isSettled && (shown || isSpare)) return shown;
-  if (held && (floor.isPacked || coverCost(held, floor) < 1)) return held;
-  if (!isSpare) return bestSeat(request, held, floor, Number.POSITIVE_INFINITY);
-  if (old)
-    return shown && coverCost(shown, floor) < SMOTHERED_COST ? shown : null;
-  return bestSeat(request, null, floor, GOOD_SEAT_COST);
+    was.seatIndex === null ? null : labelAt(request, was.seatIndex, floor);
+  const held = old && fits(old, floor, !was.isShown) ? old : null;
+  const shown = was.isShown ? held : null;
+  const isSettled = nowMs < was.reviewAtMs && (shown || need === 'spare');
+  if (isGliding || isSettled) return shown;
+  if (held && (floor.isPacked || coverCost(held, floor) < HIDING_COST)) {
+    return held;
+  }
+  const isTurned = Math.abs(signedDeg(upDeg - was.upDeg)) > TURNED_DEG;
+  if (need === 'spare' && old && !isTurned) return null;
+  return bestSeat(request, need === 'needed' ? held : null, floor, limit);
 }
 
 /** In a glide a label rides along or hides, and all are reviewed at its end. */
 export function renew(
   request: Request,
+  need: Need,
   was: Tenure | undefined,
   floor: Floor,
-  terms: Terms,
+  moment: Moment,
 ): { label: Label | null; tenure: Tenure } {
-  const { nowMs, isGliding } = terms;
-  const label = choose(request, was, floor, terms);
+  const { nowMs, isGliding } = moment;
+  const label = choose(request, need, was, floor, moment);
   const seatIndex = label?.seatIndex ?? was?.seatIndex ?? null;
-  const hasMoved = seatIndex !== (was?.seatIndex ?? seatIndex);
+  const isSameSeat = was !== undefined && seatIndex === was.seatIndex;
+  const hasMoved = !isSameSeat && (was?.seatIndex ?? null) !== null;
   const isShown = label !== null;
   let reviewAtMs = was?.reviewAtMs ?? 0;
   if (isGliding) reviewAtMs = 0;
@@ -63,5 +78,6 @@ export function renew(
   else if (nowMs >= reviewAtMs || isShown !== was?.isShown) {
     reviewAtMs = nowMs + REVIEW_MS;
   }
-  return { label, tenure: { seatIndex, isShown, reviewAtMs } };
+  const upDeg = isSameSeat ? was.upDeg : moment.upDeg;
+  return { label, tenure: { seatIndex, upDeg, isShown, reviewAtMs } };
 }

@@ -31,5 +31,9 @@ export function altitudeLine({ sighting }: Member, units: Units): string {
   const altFt = sighting.position.altBaroFt ?? sighting.position.altGeomFt;
   if (altFt === null) return '';
   const { vertRateFpm } = sighting.track.aircraft;
-  return showAltitude(altFt, units).value + ARROWS[trendOf(vertRateFpm ?? 0)];
+  // To the hundred feet, or a cruising label would twitch with every fix.
+  return (
+    showAltitude(Math.round(altFt / 100) * 100, units).value +
+    ARROWS[trendOf(vertRateFpm ?? 0)]
+  );
 }
