@@ -1,0 +1,141 @@
+import { expect, test } from './support/fixture';
+import {
+  GLOBEMASTER,
+  isAwake,
+  openAsPro,
+  plugIn,
+  SHAMROCK,
+  SPEEDBIRD,
+  said,
+  scriptAirliners,
+  stored,
+} from './support/pro';
+import { swipe } from './support/touch';
+
+test('check 3: with Pro, an emergency takes over and is spoken', async ({
+  page,
+  app,
+}) => {
+  scriptAirliners(app);
+  await openAsPro(page, app, { speech: true });
+  const card = page.getByTestId('focus-card');
+  await expect(card).toContainText('BA 117');
+  await swipe(page.getByTestId('scope'), -160);
+  await expect(card).toContainText('EI 155');
+  app.standIn.amend(SPEEDBIRD.icao24, { squawk: '7700' });
+  await app.advance(5);
+  await expect(card).toContainText('BA 117');
+  await expect(page.getByTestId('banner-emergency')).toContainText('EMERGENCY');
+  expect((await said(page)).at(-1)).toMatch(
+    /^Emergency aircraft.*one seventeen/,
+  );
+});
+
+test('check 5: the first route is free, and the next is locked', async ({
+  page,
+  app,
+}) => {
+  scriptAirliners(app);
+  await app.open();
+  const route = page.getByTestId('route-card');
+  const cardHeight = async () =>
+    (await page.getByTestId('focus-card').boundingBox()).height;
+  await expect(route).toContainText(/LHR.*Heathrow.*JFK.*Kennedy/);
+  await expect
+    .poll(() => stored(page, 'freebies'))
+    .toEqual({ freeRouteUsed: true });
+  const openHeight = await cardHeight();
+
+  await swipe(page.getByTestId('scope'), -160);
+  await expect(route).toContainText('Route locked');
+  expect(await cardHeight()).toBeCloseTo(openHeight, 0);
+  await expect(page.getByTestId('restore')).toBeHidden();
+  await route.click();
+  await expect(page.getByTestId('buy-lifetime')).toBeVisible();
+  await page.getByTestId('sheet-close').click();
+  await expect(page.getByTestId('restore')).toBeHidden();
+
+  await swipe(page.getByTestId('scope'), 160);
+  await expect(route).toContainText('JFK');
+  const asked = app.standIn.requests.map(({ query }) => query.callsign);
+  expect(asked).not.toContain(SHAMROCK.callsign);
+});
+
+test('check 7: the callout has the clock, miles, direction and "heavy"', async ({
+  page,
+  app,
+}) => {
+  const place = { bearingDeg: 60, distanceM: 12 * 1852, altBaroFt: 15_000 };
+  scriptAirliners(app);
+  app.standIn.setFlights([
+    { ...SPEEDBIRD, ...place, typeCode: 'B77W', trackDeg: 180 },
+  ]);
+  await openAsPro(page, app, { speech: true });
+  await app.advance(20);
+  expect(await said(page)).toEqual([
+    expect.stringMatching(
+      /^Traffic, two o'clock, twelve miles, southbound, level, a heavy Boeing/,
+    ),
+  ]);
+});
+
+test('check 8: an inbound alert fires once in 30 min, across a restart', async ({
+  page,
+  app,
+}) => {
+  const chip = page.getByTestId('alert-chip');
+  async function approachAfter(minutes) {
+    await page.clock.fastForward(minutes * 60_000);
+    app.standIn.setFlights([GLOBEMASTER]);
+    await page.reload();
+    await page.getByTestId('sky-idle').waitFor();
+    await app.advance(15);
+  }
+  app.standIn.setFlights([GLOBEMASTER]);
+  await openAsPro(page, app, { speech: true });
+  await expect(chip).toContainText(
+    /Notable inbound, look northwest.*C-17 · in view in \d/,
+  );
+  await app.advance(30);
+  expect(await said(page)).toEqual([expect.stringContaining('look northwest')]);
+
+  await approachAfter(27);
+  await expect(chip).toBeHidden();
+  expect(await said(page)).toEqual([]);
+  await approachAfter(3);
+  await expect(chip).toBeVisible();
+});
+
+test('the first alert is free, and the next is a locked chip', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([GLOBEMASTER]);
+  await app.open();
+  await expect(page.getByTestId('alert-chip')).toContainText('look northwest');
+  app.standIn.setFlights([{ ...GLOBEMASTER, icao24: 'ae5678' }]);
+  await page.reload();
+  const locked = page.getByTestId('alert-locked');
+  await expect(locked).not.toContainText('northwest');
+  await expect(page.getByTestId('restore')).toBeHidden();
+  await locked.click();
+  await expect(page.getByTestId('restore')).toBeVisible();
+});
+
+test('check 11: awake for 10 min on power, and 1 min after', async ({
+  page,
+  app,
+}) => {
+  await openAsPro(page, app, { alwaysOn: true });
+  expect(await isAwake(page)).toBe(false);
+  await plugIn(page, true);
+  for (let minute = 0; minute < 10; minute++) {
+    await page.clock.fastForward(60_000);
+    expect(await isAwake(page)).toBe(true);
+  }
+  await plugIn(page, false);
+  await page.clock.fastForward(50_000);
+  expect(await isAwake(page)).toBe(true);
+  await page.clock.fastForward(10_000);
+  expect(await isAwake(page)).toBe(false);
+});
