@@ -15,6 +15,7 @@ export function heightOf(aircraft: Aircraft, atMs: number): Height {
     baroFt: aircraft.altBaroFt,
     geomFt: aircraft.altGeomFt,
     rateFpm: Math.abs(rateFpm) > STEEPEST_FPM ? 0 : rateFpm,
+    isOnGround: aircraft.onGround,
   };
 }
 
@@ -24,7 +25,9 @@ export function couldClimb(from: Height, to: Height): boolean {
   const reachFt = SLACK_FT + (rateFpm + SLACK_FPM) * gapMin;
   const isInReach = (a: number | null, b: number | null): boolean =>
     a === null || b === null || Math.abs(b - a) <= reachFt;
-  return isInReach(from.baroFt, to.baroFt) && isInReach(from.geomFt, to.geomFt);
+  // With no height on the ground, a take-off from high ground waits one fix.
+  const fromFt = from.baroFt ?? (from.isOnGround ? (from.geomFt ?? 0) : null);
+  return isInReach(fromFt, to.baroFt) && isInReach(from.geomFt, to.geomFt);
 }
 
 /** Where no vertical rate is broadcast, successive heights give one. */

@@ -19,6 +19,23 @@ export interface Fix extends LatLon {
   readonly courseDeg: number;
 }
 
+export interface AlongFilter {
+  /** Variance of the filtered position along the course. */
+  readonly varM2: number;
+  /** Variance of this source's timestamps, learned from its fixes. */
+  readonly jitterVarS2: number;
+}
+
+/** Distances are to the right of the course. */
+export interface AcrossFilter {
+  /** How far the last fix stepped aside from the one before. */
+  readonly stepM: number;
+  /** Where the filtered position is, from the last fix. */
+  readonly shiftM: number;
+  /** Variance of this source's positions, learned from its fixes. */
+  readonly scatterVarM2: number;
+}
+
 /** The filtered state at the time of the last accepted fix. */
 export interface Motion extends Fix {
   /** That fix as it was reported. */
@@ -27,10 +44,8 @@ export interface Motion extends Fix {
   /** The time constant with which the turn is expected to end. */
   readonly turnFadeS: number;
   readonly accelMps2: number;
-  /** Variance of the position along the course. */
-  readonly alongVarM2: number;
-  /** Variance of this source's timestamps, learned from its fixes. */
-  readonly jitterVarS2: number;
+  readonly along: AlongFilter;
+  readonly across: AcrossFilter;
 }
 
 export interface Height {
@@ -38,6 +53,7 @@ export interface Height {
   readonly baroFt: number | null;
   readonly geomFt: number | null;
   readonly rateFpm: number;
+  readonly isOnGround: boolean;
 }
 
 /** Times in a track are sky time: Unix milliseconds on the feed's clock. */
