@@ -7,7 +7,8 @@ import { confirmed, nextCheckInMs, unconfirmed } from './entitlement';
 import { useEntitlement } from './useEntitlement';
 import { useOnline } from './useOnline';
 
-export type StoreResult = 'unlocked' | 'nothing-owned' | Setback;
+export type StoreResult =
+  'unlocked' | 'nothing-owned' | 'not-restored' | Setback;
 
 /** Lets a slow answer see that something newer is known. */
 let newestWord = 0;
@@ -68,6 +69,6 @@ export async function restore(): Promise<StoreResult> {
     accept(owned);
     return owned ? 'unlocked' : 'nothing-owned';
   } catch {
-    return 'failed';
+    return 'not-restored';
   }
 }

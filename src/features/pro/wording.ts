@@ -21,15 +21,15 @@ export const PRO_WORDING = {
 export const PRO_FEATURES = {
   routes: {
     title: 'Live routes',
-    subtitle: 'Origin and destination, where a route is known.',
+    subtitle: 'From and to, where a route is known.',
   },
   speech: {
     title: 'Spoken traffic',
-    subtitle: 'A callout for each aircraft that takes focus.',
+    subtitle: 'A callout for each aircraft in focus.',
   },
   alerts: {
     title: 'Notable inbound alerts',
-    subtitle: 'Early warning of military and special traffic.',
+    subtitle: 'Early word of military and rare traffic.',
   },
   alwaysOn: {
     title: 'Always on when charging',
@@ -46,7 +46,7 @@ export const PRODUCT_NAMES = {
 const PERIODS = { monthly: 'a month', yearly: 'a year', lifetime: 'once' };
 
 export function priceLine({ id, price, trialDays }: Offer): string {
-  const cost = `${price} ${PERIODS[id]}`;
+  const cost = `${price} ${PERIODS[id]}`.replace(/ /g, '\u00a0');
   return trialDays ? `${trialDays}-day free trial, then ${cost}` : cost;
 }
 
@@ -69,6 +69,7 @@ export const RESULT_NOTES: Readonly<Record<StoreResult, string | null>> = {
   offline: 'Purchases need a connection',
   pending: 'The purchase is waiting for approval. Pro unlocks once it is paid.',
   failed: 'The store could not finish that. Please try again.',
+  'not-restored': 'The store could not restore purchases. Please try again.',
   'nothing-owned': 'This store account has no purchase to restore.',
 };
 

@@ -45,7 +45,7 @@ export function storedRecord<Shape extends object>(
   }
 
   function queueSync(): Promise<void> {
-    turn = turn.then(sync).then((kind) => {
+    turn = turn.then(sync, sync).then((kind) => {
       useStorageFaults.setState({ [key]: kind && { kind, retry: queueSync } });
     });
     return turn;

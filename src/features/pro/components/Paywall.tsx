@@ -21,16 +21,19 @@ const TERMS_URL =
 export function Paywall(): ReactElement {
   const { pro } = useEntitlement();
   const { offers, result, isDisabled, loadOffers, attempt } = usePaywall();
-  const note = result && RESULT_NOTES[result];
+  const text = result && !(pro && result === 'pending') && RESULT_NOTES[result];
+  const note = text && (
+    <Words role="alert" size="strong" hue="fault" className="px-5">
+      {text}
+    </Words>
+  );
+  const isAboutRestore =
+    result === 'nothing-owned' || result === 'not-restored';
   const hasPlans = !pro && (result !== 'offline' || !!offers?.length);
   return (
     <Sheet title={WORDING.title}>
       <ProHero />
-      {note && (
-        <Words role="alert" size="strong" hue="fault" className="px-5">
-          {note}
-        </Words>
-      )}
+      {!isAboutRestore && note}
       {hasPlans && (
         <Group heading={WORDING.plans}>
           {offers?.map((offer) => (
@@ -52,6 +55,7 @@ export function Paywall(): ReactElement {
         </Group>
       )}
       <View className="gap-3">
+        {isAboutRestore && note}
         <Pill
           label={WORDING.restore}
           size="large"

@@ -21,7 +21,7 @@ export function SwitchRow({
   isLocked = false,
 }: SwitchRowProps): ReactElement {
   const palette = usePalette();
-  const thumb = palette[isOn ? 'on-tag' : 'panel'];
+  const thumb = palette['hero-print'];
   // The web's switch names its "on" thumb apart, and paints it teal otherwise.
   const thumbs = { thumbColor: thumb, activeThumbColor: thumb };
   return (

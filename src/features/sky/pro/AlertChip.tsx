@@ -28,15 +28,15 @@ export function AlertChip(): ReactElement | null {
   }
   return (
     <View
-      className="min-h-[44px] shrink flex-row items-center gap-2.5 rounded-full bg-military pr-5 pl-4"
+      className="shrink flex-row self-center py-0.5 items-center gap-2.5 rounded-full bg-military pr-5 pl-4"
       testID="alert-chip"
     >
       <View className="h-3.5 w-3.5 rounded-full border-2 border-on-tag" />
       <View className="shrink">
-        <Words {...LINE} role="alert" size="control">
+        <Words {...LINE} role="alert" size="control" style={{ lineHeight: 18 }}>
           {alertLine(alert)}
         </Words>
-        <Words {...LINE} size="note" style={{ fontSize: 12, lineHeight: 16 }}>
+        <Words {...LINE} size="note" style={{ fontSize: 12, lineHeight: 15 }}>
           {alertDetail(alert)}
         </Words>
       </View>
