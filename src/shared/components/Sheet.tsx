@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frost } from './Frost';
 import { Pill } from './Pill';
@@ -17,6 +17,12 @@ export function closeSheet(): void {
   else router.replace('/');
 }
 
+/** On the web the router wraps a sheet in a dialog that it leaves nameless. */
+function nameDialog(inside: unknown, title: string): void {
+  if (Platform.OS !== 'web' || !(inside instanceof Element)) return;
+  inside.closest('[role=dialog]')?.setAttribute('aria-label', title);
+}
+
 export function Sheet({ title, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -27,7 +33,7 @@ export function Sheet({ title, children }: SheetProps): ReactElement {
       nestedScrollEnabled
       stickyHeaderIndices={[0]}
     >
-      <View>
+      <View ref={(view) => nameDialog(view, title)}>
         <Frost />
         <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center pt-5 pr-4 pb-2 pl-9">
           <Words role="heading" size="title" className="flex-1">

@@ -51,20 +51,22 @@ export function Arrangement(parts: ArrangementProps): ReactElement {
     return (
       <View className="grow flex-row gap-4 px-4">
         <View
-          className={`w-[42%] min-w-[320px] max-w-[560px] justify-center ${gap}`}
+          className={`w-[42%] min-w-[320px] max-w-[560px] justify-center ${layout.density === 'compact' ? '' : 'gap-2'}`}
         >
           <TopBar />
-          {card}
-          <View className="mt-1">{readout}</View>
+          <View className={gap}>
+            {card}
+            <View>{readout}</View>
+          </View>
           {chips}
         </View>
-        {scope}
+        <View className="flex-1 py-2">{scope}</View>
       </View>
     );
   }
   if (layout.kind === 'above') {
     return (
-      <View className="grow gap-2 px-4 pt-2">
+      <View className="grow gap-3 px-4 py-2">
         <TopBar />
         <View className="flex-row gap-4">
           <View className="flex-1">{card}</View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDemoChoice } from '../../../shared/api/backend';
 import { Pill } from '../../../shared/components/Pill';
 import { closerThan } from '../../focus/closer';
@@ -21,15 +21,18 @@ interface ChipsProps {
   readonly canWrap: boolean;
 }
 
-/** The most urgent first. The row keeps its room when it is empty. */
+const ROW_PT = 44;
+
+/** The most urgent first. An empty row keeps its room if the screen has any. */
 export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
   const units = usePreferences((state) => state.units);
   const isDemoChosen = useDemoChoice((demo) => demo.isChosen);
+  const { fontScale } = useWindowDimensions();
   const closer = closerThan(sky.focused, sky.inView);
   const heard = closer && identify(closer.track.aircraft);
   const row = (
     <View
-      className={`min-h-[44px] flex-row gap-x-2 ${canWrap ? 'flex-wrap' : 'px-4'}`}
+      className={`flex-row items-center gap-x-2 ${canWrap ? 'min-h-[44px] flex-wrap' : 'px-4'}`}
     >
       {unseen.map(({ sighting }) => (
         <Pill
@@ -70,7 +73,8 @@ export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
+      className="-mx-4 shrink-0 grow-[1000]"
+      style={{ maxHeight: ROW_PT * Math.max(1, fontScale * 0.7) }}
     >
       {row}
     </ScrollView>

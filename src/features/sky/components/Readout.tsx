@@ -15,6 +15,7 @@ interface ReadoutProps {
 
 /** The vertical rate has the longest unit, so its column is the widest. */
 const THREE_COLUMNS = ['w-[33%]', 'w-[39%]', 'w-[28%]'];
+const SMALL_NAME = { fontSize: 10, lineHeight: 13 };
 
 export function Readout({ sighting, layout }: ReadoutProps): ReactElement {
   const units = usePreferences((state) => state.units);
@@ -32,7 +33,12 @@ export function Readout({ sighting, layout }: ReadoutProps): ReactElement {
           accessible
           className={isGrand ? 'w-1/2 py-1' : THREE_COLUMNS[place % 3]}
         >
-          <Words size="eyebrow" hue="pencil" maxFontSizeMultiplier={1.15}>
+          <Words
+            size="eyebrow"
+            hue="pencil"
+            maxFontSizeMultiplier={1.15}
+            style={layout.density === 'compact' && SMALL_NAME}
+          >
             {name}
           </Words>
           <Words size="heading" isTabular style={figure}>

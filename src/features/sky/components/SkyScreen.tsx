@@ -12,6 +12,7 @@ import { layoutFor } from '../layout';
 import { idleOf } from '../outlook';
 import { useInboundMarks } from '../pro/raiseAlerts';
 import { useArrowKeys } from '../useArrowKeys';
+import { useArticleGivesWay } from '../useArticleGivesWay';
 import { sendToSky, skyNowMs, useSky } from '../useSky';
 import { useSkyService } from '../useSkyService';
 import { Arrangement } from './Arrangement';
@@ -35,6 +36,7 @@ export function SkyScreen(): ReactElement | null {
   const isCovered = usePathname() !== '/';
   const isActive = useSkyService(isCovered);
   useArrowKeys(!isCovered);
+  useArticleGivesWay();
   const sky = useSky();
   const { viewpoint, inView, focused, health, sightings } = sky;
   const idle = useMemo(() => idleOf(sky), [sky]);

@@ -1,0 +1,46 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/fixture';
+import { THREE_IN_VIEW } from './support/flights';
+
+const NOWHERE = { manualLocation: null };
+const EMERGENCY = [{ ...THREE_IN_VIEW[0], squawk: '7700', dbFlags: 3 }];
+
+const SCREENS = [
+  { name: 'the gate', settings: NOWHERE, shows: 'gate-manual' },
+  { name: 'Sky', shows: 'focus-card' },
+  { name: 'an idle Sky', flights: [], shows: 'sky-idle' },
+  { name: 'an emergency', flights: EMERGENCY, shows: 'banner-emergency' },
+  { name: 'an outage', failure: 503, shows: 'sky-down' },
+  ...['/settings', '/location', '/pro', '/privacy', '/article?type=A320'].map(
+    (path) => ({ name: path, path, shows: 'sheet-close' }),
+  ),
+];
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const { name, shows, flights, failure, ...options } of SCREENS) {
+    test(`${name} passes axe in ${colorScheme}`, async ({ page, app }) => {
+      await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      app.standIn.setFlights(flights ?? THREE_IN_VIEW);
+      app.standIn.fail(failure ?? null);
+      await app.open(options);
+      await expect(page.getByTestId(shows)).toBeVisible();
+      await app.advance(2);
+      await page.evaluate(() =>
+        Promise.all(
+          document
+            .getAnimations()
+            .map(
+              (each) => each.effect.getTiming().iterations > 1 || each.finished,
+            ),
+        ),
+      );
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(
+        violations.map(
+          ({ id, nodes }) =>
+            `${id}: ${nodes.map((node) => node.html.slice(0, 160))}`,
+        ),
+      ).toEqual([]);
+    });
+  }
+}

@@ -1,0 +1,54 @@
+import { expect, test } from './support/fixture';
+import { THREE_IN_VIEW } from './support/flights';
+
+const SCREENS = [
+  [360, 640],
+  [360, 760],
+  [390, 844],
+  [640, 360],
+  [844, 390],
+  [768, 1024],
+  [1024, 768],
+];
+
+for (const [width, height] of SCREENS) {
+  test(`Sky fits ${width} × ${height} with a banner and long names`, async ({
+    page,
+    app,
+  }) => {
+    await page.setViewportSize({ width, height });
+    app.standIn.setFlights(THREE_IN_VIEW);
+    app.standIn.amend('400001', {
+      callsign: 'ATN3412',
+      typeCode: 'MD83',
+      vertRateFpm: -2400,
+      squawk: '7700',
+    });
+    await app.open();
+    await expect(page.getByTestId('banner-emergency')).toBeVisible();
+    for (const id of ['focus-card', 'scope', 'readout']) {
+      await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.99 });
+    }
+    const dial = await page.getByTestId('scope-dial').boundingBox();
+    const card = await page.getByTestId('focus-card').boundingBox();
+    expect(dial.width).toBeGreaterThanOrEqual(260);
+    expect(dial.x >= card.x + card.width).toBe(width > height);
+  });
+}
+
+test('the smallest screen has room for a chip without scrolling', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  app.standIn.setFlights([
+    { distanceM: 500, altBaroFt: 37_000 },
+    ...THREE_IN_VIEW,
+  ]);
+  await app.open();
+  await expect(page.getByTestId('chip-closer')).toBeInViewport({ ratio: 1 });
+  const spare = await page
+    .getByTestId('sky')
+    .evaluate((sky) => sky.scrollHeight - sky.clientHeight);
+  expect(spare).toBe(0);
+});

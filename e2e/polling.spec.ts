@@ -1,0 +1,106 @@
+import { expect, test } from './support/fixture';
+import { THREE_IN_VIEW } from './support/flights';
+
+const polls = ({ standIn }) =>
+  standIn.requests.filter(({ endpoint }) => endpoint === 'aircraft');
+
+test.beforeEach(({ app }) => app.standIn.setFlights(THREE_IN_VIEW));
+
+test('check 9: offline keeps the picture, greys it, and resumes', async ({
+  page,
+  context,
+  app,
+}) => {
+  await app.open();
+  const banner = page.getByTestId('banner-offline');
+  const grey = page.getByTestId('scope-stale');
+  await expect(page.getByTestId('focus-card')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(banner).toHaveText(/No connection — showing last positions/);
+  await app.advance(10);
+  await expect(grey).toHaveCount(0);
+  await app.advance(21);
+  await expect(grey).toHaveCount(1);
+  await app.advance(60);
+  await expect(banner).toContainText('1 min old');
+  await expect(page.getByTestId('focus-card')).toContainText('BA 117');
+
+  await context.setOffline(false);
+  await expect(banner).toBeHidden({ timeout: 10_000 });
+  await expect(grey).toHaveCount(0);
+});
+
+test('case 15: a feed that is down is named, and is never an idle sky', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  await expect(page.getByTestId('focus-card')).toBeVisible();
+  app.standIn.fail(503);
+  await app.advance(6);
+  await expect(page.getByTestId('banner-offline')).toContainText(
+    'Live feed unavailable',
+  );
+  await expect(page.getByTestId('focus-card')).toBeVisible();
+  await page.clock.fastForward('05:00');
+  await expect(page.getByTestId('sky-down')).toBeVisible();
+  await expect(page.getByTestId('sky-idle')).toBeHidden();
+});
+
+test('a backend that hangs times out', async ({ page, app }) => {
+  app.standIn.fail('hang');
+  await app.open();
+  await expect(page.getByTestId('sky-starting')).toBeVisible();
+  await expect(page.getByTestId('sky-down')).toContainText('No connection');
+});
+
+test('a feed that never answered offers the demo, which is labelled', async ({
+  page,
+  app,
+}) => {
+  app.standIn.fail(503);
+  await app.open();
+  await expect(page.getByTestId('sky-down')).toContainText(
+    'Live feed unavailable',
+  );
+  await page.getByTestId('try-demo').click();
+  await expect(page.getByTestId('focus-card')).toBeVisible();
+  await expect(page.getByTestId('demo-label')).toHaveText('DEMO');
+
+  app.standIn.fail(null);
+  await page.getByRole('button', { name: 'Leave the demo' }).click();
+  await expect(page.getByTestId('focus-place')).toHaveText('1 of 3');
+  await expect(page.getByTestId('demo-label')).toBeHidden();
+});
+
+test('only a rounded area is sent, and nothing in the background', async ({
+  page,
+  app,
+}) => {
+  await app.open({ devices: ['activity'], settings: { notableAlerts: false } });
+  await expect(page.getByTestId('focus-card')).toBeVisible();
+  expect(polls(app)[0].query).toEqual({
+    lat: '51.5',
+    lon: '-0.4',
+    radiusNm: '53',
+  });
+
+  await page.evaluate(() => window.localDevices.activity.set(false));
+  await app.advance(1);
+  const before = polls(app).length;
+  await app.advance(20);
+  expect(polls(app)).toHaveLength(before);
+  await page.evaluate(() => window.localDevices.activity.set(true));
+  await expect.poll(() => polls(app).length).toBeGreaterThan(before);
+});
+
+test('a phone clock that is minutes fast drops nothing', async ({
+  page,
+  app,
+}) => {
+  await page.clock.setSystemTime('2027-01-06T23:10:00Z');
+  await app.open();
+  await app.advance(10);
+  await expect(page.getByTestId('focus-place')).toHaveText('1 of 3');
+});
