@@ -1,9 +1,10 @@
+import type { Locator } from '@playwright/test';
 import { expect, test } from './support/fixture';
 import { THREE_IN_VIEW } from './support/flights';
 import { swipe } from './support/touch';
 
-let card;
-let reason;
+let card: Locator;
+let reason: Locator;
 
 test.beforeEach(async ({ page, app }) => {
   card = page.getByTestId('focus-card');
