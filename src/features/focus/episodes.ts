@@ -2,6 +2,8 @@ import type { EmergencySighting, Focus } from './types';
 
 /** A code that comes back within this time is the same emergency. */
 const REMEMBERED_MS = 600_000;
+/** After a longer break it takes the focus from the user again. */
+const FLICKER_MS = 60_000;
 
 /** Notes the emergencies in view, and raises the alarm for one that is news. */
 export function noteEmergencies(
@@ -21,7 +23,9 @@ export function noteEmergencies(
     const { icao24 } = sighting;
     const known = episodes.get(icao24);
     if (known?.causes.includes(emergency.cause)) {
-      episodes.set(icao24, { ...known, lastAtMs: nowMs });
+      const isAcknowledged =
+        known.isAcknowledged && nowMs - known.lastAtMs <= FLICKER_MS;
+      episodes.set(icao24, { ...known, lastAtMs: nowMs, isAcknowledged });
     } else {
       const causes = [...(known?.causes ?? []), emergency.cause];
       episodes.set(icao24, { causes, lastAtMs: nowMs, isAcknowledged: false });

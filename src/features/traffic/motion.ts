@@ -1,7 +1,7 @@
 import { RAD_PER_DEG, signedDeg } from '../../shared/geo/angles';
 import { bearingDeg, distanceM, travel } from '../../shared/geo/sphere';
 import { filterAcross, filterAlong, START_ACROSS, startAlong } from './filters';
-import { NO_TURN, turnOf } from './turn';
+import { TURN_FADE_S, turnOf } from './turn';
 import type { Fix, Motion } from './types';
 
 /** Across a longer gap, the last fix says nothing about this one. */
@@ -25,9 +25,14 @@ function within(value: number, most: number): number {
 /** A track that starts again keeps what it has learned of its source. */
 export function startMotion(fix: Fix, before?: Motion): Motion {
   return {
-    ...fix,
+    lat: fix.lat,
+    lon: fix.lon,
+    atMs: fix.atMs,
+    speedMps: fix.speedMps,
+    courseDeg: fix.courseDeg,
     fix,
-    ...NO_TURN,
+    turnDegPerS: 0,
+    turnFadeS: TURN_FADE_S,
     accelMps2: 0,
     along: startAlong(fix.speedMps, before?.along.jitterVarS2),
     across: { ...START_ACROSS, scatterVarM2: before?.across.scatterVarM2 ?? 0 },
@@ -74,12 +79,15 @@ export function blendMotion(before: Motion, fix: Fix): Motion {
     (ACCEL.keptShare * gainedMps) / gapS,
     ACCEL.mostMps2,
   );
+  const { lat, lon } = travel(
+    fix,
+    fix.courseDeg + Math.atan2(across.shiftM, shiftM) / RAD_PER_DEG,
+    Math.hypot(across.shiftM, shiftM),
+  );
+  // No spreads: one shape for every motion keeps prediction fast without a JIT.
   return {
-    ...travel(
-      fix,
-      fix.courseDeg + Math.atan2(across.shiftM, shiftM) / RAD_PER_DEG,
-      Math.hypot(across.shiftM, shiftM),
-    ),
+    lat,
+    lon,
     atMs: fix.atMs,
     speedMps: Math.max(0, fix.speedMps + accelMps2 * SPEED_LAG_S),
     courseDeg:
@@ -87,7 +95,8 @@ export function blendMotion(before: Motion, fix: Fix): Motion {
       within(veerDeg, MOST_VEER_DEG) +
       turn.turnDegPerS * COURSE_LAG_S,
     fix,
-    ...turn,
+    turnDegPerS: turn.turnDegPerS,
+    turnFadeS: turn.turnFadeS,
     accelMps2,
     along,
     across,

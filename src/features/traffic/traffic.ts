@@ -13,6 +13,7 @@ export const NO_TRAFFIC: Traffic = {
   clockOffsetMs: 0,
   laggingAnswers: 0,
   feedAtMs: null,
+  answeredAtMs: null,
   fault: null,
   isDemo: false,
 };
@@ -56,6 +57,7 @@ export function takeAnswer(
     ...syncClock(before, serverNowMs - nowMs),
     tracks: isLate ? before.tracks : mergeTracks(before.tracks, answer),
     feedAtMs,
+    answeredAtMs: serverNowMs,
     fault: serverNowMs - feedAtMs > GREY_AFTER_MS ? 'feed' : null,
     isDemo,
   };

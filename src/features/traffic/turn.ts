@@ -7,11 +7,9 @@ type Turn = Pick<Motion, 'turnDegPerS' | 'turnFadeS'>;
 const WANDER_MPS2 = 0.25;
 const HARD_TURN_MPS2 = 17;
 
-const FADE_S = 2.5;
+export const TURN_FADE_S = 2.5;
 const FADE_S_PER_DEG_S = 3;
 const STANDARD_RATE_DEG_S = 3;
-
-export const NO_TURN: Turn = { turnDegPerS: 0, turnFadeS: FADE_S };
 
 /** A turn seen once is soon over. One seen twice running tends to go on. */
 export function turnOf(before: Turn, seenDegS: number, speedMps: number): Turn {
@@ -26,5 +24,8 @@ export function turnOf(before: Turn, seenDegS: number, speedMps: number): Turn {
     Math.max(0, before.turnDegPerS * Math.sign(turnDegPerS)),
     STANDARD_RATE_DEG_S,
   );
-  return { turnDegPerS, turnFadeS: FADE_S + FADE_S_PER_DEG_S * sustainedDegS };
+  return {
+    turnDegPerS,
+    turnFadeS: TURN_FADE_S + FADE_S_PER_DEG_S * sustainedDegS,
+  };
 }

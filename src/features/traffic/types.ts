@@ -83,6 +83,8 @@ export interface Traffic {
   readonly laggingAnswers: number;
   /** Sky time of the newest picture; null until the first. */
   readonly feedAtMs: number | null;
+  /** Sky time of the last answer, which may have held an older picture. */
+  readonly answeredAtMs: number | null;
   readonly fault: FeedFault | null;
   readonly isDemo: boolean;
 }

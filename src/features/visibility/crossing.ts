@@ -1,4 +1,5 @@
 import { RAD_PER_DEG } from '../../shared/geo/angles';
+import { EARTH_RADIUS_M } from '../../shared/geo/sphere';
 import { M_PER_FT } from '../../shared/units';
 import { forecastAt, PREDICTS_FOR_S } from '../traffic/predict';
 import { lookFrom } from './look';
@@ -31,7 +32,8 @@ export function crossingOf(
   // It cannot reach the visible cone sooner, so the search can skip that far.
   const safeStepS = (seen: Look): number => {
     const upM = seen.slantM * Math.sin((seen.elevationDeg ?? 0) * RAD_PER_DEG);
-    const gapM = seen.distanceM - Math.min(maxDistanceM, upM / slope);
+    const heightM = upM + seen.distanceM ** 2 / (2 * EARTH_RADIUS_M);
+    const gapM = seen.distanceM - Math.min(maxDistanceM, heightM / slope);
     const stepS = Math.floor(gapM / Math.max(1, closingMps));
     return Math.max(SHORTEST_STEP_S, stepS);
   };

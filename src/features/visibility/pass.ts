@@ -3,8 +3,6 @@ import { lookFrom } from './look';
 import type { Pass, Sighting, Viewpoint } from './types';
 
 const HORIZON_S = 600;
-/** A smaller rise is not worth waiting for. */
-const RISE_DEG = 1;
 
 /** Flies an aircraft that is in view on until it leaves. */
 export function forecastPass(
@@ -14,7 +12,7 @@ export function forecastPass(
 ): Pass {
   const look = lookFrom(viewpoint);
   const nowDeg = sighting.elevationDeg ?? 0;
-  let peak = { inS: 0, elevationDeg: nowDeg };
+  let peak: Pass['peak'] = null;
   let closest: Pass['closest'] = null;
   let leavesInS: number | null = null;
 
@@ -26,11 +24,11 @@ export function forecastPass(
       leavesInS = inS;
       break;
     }
-    if (elevationDeg > peak.elevationDeg) peak = { inS, elevationDeg };
+    const riseDeg = elevationDeg - nowDeg;
+    if (riseDeg > (peak?.riseDeg ?? 0)) peak = { inS, elevationDeg, riseDeg };
     if (distanceM < (closest?.distanceM ?? sighting.distanceM - 1)) {
       closest = { inS, distanceM, position };
     }
   }
-  const isRising = peak.elevationDeg - nowDeg >= RISE_DEG;
-  return { peak: isRising ? peak : null, closest, leavesInS };
+  return { peak, closest, leavesInS };
 }

@@ -34,7 +34,11 @@ export interface Sighting extends Look {
 /** What is left of an aircraft's way across the visible sky. */
 export interface Pass {
   /** Null once it has stopped rising. */
-  readonly peak: { readonly inS: number; readonly elevationDeg: number } | null;
+  readonly peak: {
+    readonly inS: number;
+    readonly elevationDeg: number;
+    readonly riseDeg: number;
+  } | null;
   /** Over the ground; null once it is moving away. */
   readonly closest: {
     readonly inS: number;

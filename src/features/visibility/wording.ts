@@ -5,6 +5,7 @@ import type { Look, Pass } from './types';
 const STRAIGHT_UP_ABOVE_DEG = 80;
 const HIGH_FROM_DEG = 45;
 const LOW_BELOW_DEG = 25;
+const NOTICED_RISE_DEG = 0.5;
 
 export const SUN_CAUTION = 'Close to the sun: shield your eyes';
 
@@ -39,7 +40,7 @@ export function roughDuration(durationS: number): string {
 
 /** "Peaks at 75° in 1 min 10 s", or when it will leave view. */
 export function passLine({ peak, leavesInS }: Pass): string {
-  if (peak) {
+  if (peak && peak.riseDeg >= NOTICED_RISE_DEG) {
     const peakDeg = Math.round(peak.elevationDeg);
     return `Peaks at ${peakDeg}° in ${roughDuration(peak.inS)}`;
   }
