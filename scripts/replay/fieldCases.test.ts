@@ -1,0 +1,115 @@
+import { expect, test } from 'vitest';
+import { parseFeed } from '../../server/feed/parse';
+import { bannerEmergency } from '../../src/features/focus/emergency';
+import { emergencyLine } from '../../src/features/focus/wording';
+import { REACHES } from '../../src/features/visibility/reach';
+import { groundElevationM } from '../../src/shared/data/airports';
+import { travel } from '../../src/shared/geo/sphere';
+import { play } from './play';
+
+const HOME = { lat: 51.47, lon: -0.45, altM: 0 };
+const A = {
+  hex: '400a1b',
+  flight: 'BAW117',
+  t: 'A320',
+  lat: 51.49,
+  lon: -0.45,
+  alt_baro: 5000,
+  gs: 250,
+  track: 90,
+  squawk: '1234',
+};
+
+/** The sky after each poll of feed rows, through the backend's parser. */
+function skies(polls, spot = HOME, reach = 'normal') {
+  const answers = polls.map((ac, i) =>
+    parseFeed(JSON.stringify({ now: 1.7e9 + i * 5, ac })),
+  );
+  return [...play(answers, { spot, reach, sectors: null })]
+    .filter(({ time }) => time % 5 === 0)
+    .map(({ sky }) => sky);
+}
+
+function banner(sky) {
+  const found = bannerEmergency(sky.inView, sky.focused);
+  return found && emergencyLine(found.emergency);
+}
+
+const elevations = (sky) =>
+  sky.sightings.map((s) => Number(s.elevationDeg.toFixed(1)));
+
+test.each(Object.keys(REACHES))(
+  'case 5: "ground" is never visible on %s',
+  (reach) => {
+    const parked = {
+      ...A,
+      ...HOME,
+      alt_baro: 'ground',
+      alt_geom: 175,
+      gs: 12,
+      squawk: '7700',
+    };
+    const [sky] = skies(
+      [[parked, { ...A, hex: '400a1c', alt_baro: 9000 }]],
+      HOME,
+      reach,
+    );
+    expect(sky.inView.map(({ icao24 }) => icao24)).toEqual(['400a1c']);
+    expect(elevations(sky).every(Number.isFinite)).toBe(true);
+  },
+);
+
+test('case 7: a negative pressure altitude is valid, and GNSS height wins', () => {
+  const landing = { ...A, ...travel(HOME, 0, 600), alt_baro: -100 };
+  const spot = { ...HOME, altM: 5 };
+  const [byGnss] = skies([[{ ...landing, alt_geom: 500 }]], spot);
+  const [byPressure] = skies([[landing]], spot);
+  expect(Math.abs(byGnss.focused.elevationDeg - 9.6)).toBeLessThan(0.2);
+  expect([elevations(byPressure), byPressure.focused]).toEqual([[-3.4], null]);
+});
+
+test('case 8: at a high airport, heights count from the ground there', () => {
+  const place = { lat: 40.79, lon: -111.98 };
+  const rows = [
+    { ...A, ...travel(place, 0, 3000), alt_baro: 4200 },
+    { ...A, ...travel(place, 90, 9000), alt_baro: 6000, hex: '400a1c' },
+  ];
+  const from = (altM) => skies([rows], { ...place, altM })[0];
+  expect(elevations(from(1290))).toEqual([-0.2, 3.4]);
+  expect(from(groundElevationM(place)).inView).toEqual([]);
+  expect(from(0).focused.icao24).toBe(A.hex);
+});
+
+test('case 9: a flickering squawk shows each time and is announced once', () => {
+  const all = skies(
+    ['3500', '7500', '3500', '7500', '3500'].map((squawk) => [
+      { ...A, squawk },
+    ]),
+  );
+  const line = 'Squawk 7500 · security code';
+  expect(all.map(banner)).toEqual([null, line, null, line, null]);
+  expect(all.map(({ focus }) => focus.alarm?.serial)).toEqual([
+    undefined,
+    1,
+    1,
+    1,
+    1,
+  ]);
+});
+
+test('case 10: only the three codes and a broadcast status are emergencies', () => {
+  const polls = [
+    { squawk: '1200' },
+    { squawk: '7601' },
+    { squawk: '7777' },
+    { emergency: 'minfuel' },
+    { emergency: 'lifeguard' },
+  ].map((change) => [{ ...A, alt_baro: 1200, gs: 0, ...change }]);
+  expect(skies(polls).map(banner)).toEqual([
+    null,
+    null,
+    null,
+    'Minimum fuel',
+    'Medical priority',
+  ]);
+});

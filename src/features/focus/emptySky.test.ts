@@ -1,0 +1,84 @@
+import { expect, test } from 'vitest';
+import { idleOf } from '../sky/outlook';
+import { scene } from '../sky/testing/scene';
+import { seenAt } from '../traffic/testing/flights';
+import { closerThan } from './closer';
+import {
+  closerLine,
+  emptySkyLine,
+  justPassedLine,
+  widenLabel,
+} from './wording';
+
+const why = (...args) => idleOf(scene(...args).sky).why;
+const line = (...args) => emptySkyLine(why(...args), 'BA 117');
+const east = (trackDeg) => ({
+  ...seenAt(6, 20_000),
+  groundSpeedKt: 250,
+  trackDeg,
+});
+
+test('an empty sky names the next arrival before all else', () => {
+  expect(line({ a: east(270), b: seenAt(3) })).toBe(
+    'Next: BA 117, from the east in 40 s',
+  );
+});
+
+test('or counts what is hidden, low or far, with the preset that would help', () => {
+  const sectors = Array(8).fill('partly');
+  expect(line({ a: seenAt(20), b: seenAt(3) }, { sectors })).toBe(
+    '1 aircraft is hidden by My view',
+  );
+  expect(line({ a: east(90), b: seenAt(1) })).toBe(
+    '2 aircraft are too low for this reach',
+  );
+  expect(
+    widenLabel(why({ a: seenAt(10) }, { reach: 'overhead' }).widerReach),
+  ).toBe('Switch to Normal');
+  expect(why({ a: seenAt(1) }).widerReach).toBeNull();
+  expect(why({ a: seenAt(5, 80_000) })).toEqual({
+    kind: 'far',
+    count: 1,
+    widerReach: 'far',
+  });
+});
+
+test('no coverage is suggested only when the feed has nothing at all', () => {
+  expect(line({})).toContain('no coverage');
+  expect(why({ a: { onGround: true } })).toEqual({ kind: 'quiet' });
+});
+
+test('an outage is not an empty sky', () => {
+  expect(idleOf(scene().send('fault', { fault: 'connection' }).sky)).toBeNull();
+});
+
+test('"just passed" is the last focus, for two minutes', () => {
+  const it = scene({ a: seenAt(9) }).set({ a: { onGround: true } });
+  expect(idleOf(it.wait(119).sky).justPassed.icao24).toBe('a');
+  expect(idleOf(it.wait(1).sky).justPassed).toBeNull();
+  expect(justPassedLine('BA 117', 'Boeing 777')).toBe(
+    'Just passed: BA 117, Boeing 777',
+  );
+});
+
+test('it is found too when the app was opened too late to see it', () => {
+  expect(idleOf(scene({ a: east(90) }).sky).justPassed.icao24).toBe('a');
+  expect(idleOf(scene({ a: east(270) }).sky).justPassed).toBeNull();
+});
+
+test('one hidden by a change of preset has not passed', () => {
+  expect(
+    idleOf(scene({ a: seenAt(9) }).look({ reach: 'near' }).sky).justPassed,
+  ).toBeNull();
+});
+
+test('a low arrival under a cruiser is offered as closer', () => {
+  const closer = ({ sky }) => closerThan(sky.focused, sky.inView);
+  const it = scene({ cruiser: seenAt(80, 2000), arrival: seenAt(12, 4000) });
+  expect(it.focus).toBe('cruiser');
+  expect(closerLine('A320', closer(it))).toBe('Closer: A320, low in the east');
+  expect(closer(it.jump({ arrival: seenAt(12, 6000) }))).toBeNull();
+  expect(
+    closer(it.jump({ arrival: seenAt(12, 4000), cruiser: { squawk: '7700' } })),
+  ).toBeNull();
+});

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { scene } from '../sky/testing/scene';
+import { HOME, seenAt } from '../traffic/testing/flights';
+
+const sinkingTo = (deg) => scene({ a: seenAt(8.1) }).set({ a: seenAt(deg) });
+
+test('an aircraft enters at exactly the limits', () => {
+  expect(scene({ a: seenAt(7.99), b: seenAt(8.01) }).inView).toEqual(['b']);
+  expect(scene({ a: seenAt(9, 60_001), b: seenAt(9, 59_999) }).inView).toEqual([
+    'b',
+  ]);
+});
+
+test('one in view stays up to 5 s while within 0.5° of the limit', () => {
+  expect(sinkingTo(7.51).wait(4).inView).toEqual(['a']);
+  expect(sinkingTo(7.51).wait(5).inView).toEqual([]);
+  expect(sinkingTo(7.49).inView).toEqual([]);
+});
+
+test('the same holds at the top and the side of an obstruction', () => {
+  const sectors = ['blocked', 'open', 'partly', ...Array(5).fill('open')];
+  const it = scene({ a: seenAt(30.1), b: seenAt(40, 3000, 22.6) }, { sectors });
+  it.set({ a: seenAt(29.7), b: seenAt(40, 3000, 22.3) });
+  expect(it.inView).toEqual(['a', 'b']);
+  expect(it.wait(5).inView).toEqual([]);
+});
+
+test('a change of preset or place is strict, and GPS wander is not', () => {
+  expect(
+    scene({ a: seenAt(7.8) }, { reach: 'far' }).look({ reach: 'normal' })
+      .inView,
+  ).toEqual([]);
+  const from = (north) => ({ spot: { ...HOME, lat: HOME.lat + north } });
+  expect(sinkingTo(7.9).look(from(0.002)).inView).toEqual([]);
+  expect(sinkingTo(7.9).look(from(0.0001)).inView).toEqual(['a']);
+});
+
+test('landing ends it at once', () => {
+  expect(
+    scene({ a: seenAt(8.1) }).set({ a: { onGround: true } }).inView,
+  ).toEqual([]);
+});
