@@ -15,7 +15,7 @@ export interface Blip extends Point {
   readonly radiusPt: number;
   readonly isFocus: boolean;
   readonly isStale: boolean;
-  /** Of its fastest part, in points a second; Infinity while it catches up. */
+  /** Of its fastest part, in points a second. */
   readonly speed: number;
 }
 
@@ -32,12 +32,19 @@ export const PACKED = 80;
 
 const FRAME_PER_SIZE = 1.75;
 const LONGEST_STEP_PT = 1.45;
+const CATCH_UP_S = 0.3;
+const SLOW_PT_PER_S = 1.1;
 const STALE_MS = 30_000;
 
 /** Silhouettes shrink as the sky fills, so that a crowd stays countable. */
 export function crowdSizePt(count: number, { markScale }: Dial): number {
   const shrink = Math.min(1, Math.max(0.45, (12 / count) ** 0.26));
   return Math.round(9.5 * shrink * markScale * 4) / 4;
+}
+
+/** In a packed sky these move once for each sighting, and cost nothing between. */
+export function isSlow({ speed, isFocus }: Blip): boolean {
+  return speed < SLOW_PT_PER_S && !isFocus;
 }
 
 export function speedOver(movedPt: number): number {
@@ -77,12 +84,13 @@ export function plotBlip(
 /** A late draw or a corrected clock is made up in small steps, not one jump. */
 export function withoutJump(blip: Blip, was: Point | undefined): Blip {
   if (!was) return blip;
-  const share = LONGEST_STEP_PT / apartPt(blip, was);
+  const stepPt = apartPt(blip, was);
+  const share = LONGEST_STEP_PT / stepPt;
   if (share >= 1) return blip;
   return {
     ...blip,
     x: was.x + (blip.x - was.x) * share,
     y: was.y + (blip.y - was.y) * share,
-    speed: Number.POSITIVE_INFINITY,
+    speed: blip.speed + (stepPt - LONGEST_STEP_PT) / CATCH_UP_S,
   };
 }

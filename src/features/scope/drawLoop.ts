@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Frame, nextFrame } from './frame';
+import { type Frame, looksSame, nextFrame } from './frame';
 import type { ScopeInput } from './types';
 
 export interface DrawLoop {
+  /** Changes only when there is something new to see. */
   readonly frames: StoreApi<Frame | null>;
+  readonly lastFrame: () => Frame | null;
   /** Draws whenever a frame is due, until the returned function is called. */
   readonly run: (input: ScopeInput, skyNowMs: () => number) => () => void;
   /** Tells the labels which bearing is at the top of the screen. */
@@ -16,6 +18,7 @@ const RELAYOUT_MS = 120;
 /** No timer runs while nothing moves. */
 export function createDrawLoop(): DrawLoop {
   const frames = createStore<Frame | null>(() => null);
+  let last: Frame | null = null;
   let upDeg = 0;
   let onTurn: (() => void) | null = null;
 
@@ -30,8 +33,9 @@ export function createDrawLoop(): DrawLoop {
     }
     function draw(): void {
       wakeMs = Number.POSITIVE_INFINITY;
-      const frame = nextFrame(frames.getState(), input, upDeg, skyNowMs());
-      frames.setState(frame, true);
+      const frame = nextFrame(last, input, upDeg, skyNowMs());
+      if (!last || !looksSame(last, frame)) frames.setState(frame, true);
+      last = frame;
       wakeAt(frame.dueMs);
     }
     onTurn = () => wakeAt(skyNowMs() + RELAYOUT_MS);
@@ -46,5 +50,5 @@ export function createDrawLoop(): DrawLoop {
     upDeg = deg;
     onTurn?.();
   };
-  return { frames, run, turnTo };
+  return { frames, lastFrame: () => last, run, turnTo };
 }

@@ -14,6 +14,38 @@ export interface Frame {
 /** The labels' margins absorb a smaller turn of the dial. */
 export const RELAYOUT_DEG = 3;
 
+/** A routine tick may wait this long for the draw that is due anyway. */
+const PATIENCE_MS = 350;
+const VIEW_KEYS = ['viewpoint', 'dial', 'centre', 'units', 'zoom'] as const;
+
+function isUpToDate(
+  { plot, dueMs }: Frame,
+  input: ScopeInput,
+  nowMs: number,
+): boolean {
+  if (nowMs < plot.atMs || nowMs >= dueMs) return false;
+  if (plot.input === input) return true;
+  const was = plot.input;
+  return (
+    dueMs - nowMs < PATIENCE_MS &&
+    was.focused?.icao24 === input.focused?.icao24 &&
+    VIEW_KEYS.every((key) => was[key] === input[key])
+  );
+}
+
+function isSameSeating(a: Layout, b: Layout): boolean {
+  const seats = new Map(a.labels.map(({ key, seatIndex }) => [key, seatIndex]));
+  return (
+    a.labels.length === b.labels.length &&
+    b.labels.every(({ key, seatIndex }) => seats.get(key) === seatIndex)
+  );
+}
+
+/** The dial's own turn carries the labels, so only a change of seat shows. */
+export function looksSame(a: Frame, b: Frame): boolean {
+  return a.plot === b.plot && isSameSeating(a.layout, b.layout);
+}
+
 /**
  * `upDeg` is the bearing at the top of the screen. A turn alone lays out the
  * labels again and keeps the plot; with nothing due, `last` itself returns.
@@ -24,11 +56,7 @@ export function nextFrame(
   upDeg: number,
   nowMs: number,
 ): Frame {
-  if (
-    last?.plot.input === input &&
-    nowMs >= last.plot.atMs &&
-    nowMs < last.dueMs
-  ) {
+  if (last && isUpToDate(last, input, nowMs)) {
     const turnDeg = Math.abs(signedDeg(upDeg - last.layout.upDeg));
     if (turnDeg < RELAYOUT_DEG / 2) return last;
     return {

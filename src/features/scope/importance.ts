@@ -4,6 +4,7 @@ const STANDING_WORTH = {
   emergency: 2000,
   military: 200,
   special: 200,
+  operator: 100,
   ordinary: 0,
 };
 
@@ -12,13 +13,12 @@ export function importanceOf({ member, isFocus }: Blip): number {
   return (
     (isFocus ? 1000 : 0) +
     STANDING_WORTH[member.standing] +
-    (member.identity.operator ? 100 : 0) +
     (member.sighting.elevationDeg ?? 0)
   );
 }
 
 export function isNoteworthy({ member, isFocus }: Blip): boolean {
-  return isFocus || member.standing !== 'ordinary' || member.identity.isNotable;
+  return isFocus || member.standing !== 'ordinary';
 }
 
 export function foremost(

@@ -9,7 +9,7 @@ const CROWD = 100;
 /**
  * How long until the plot needs drawing again; Infinity when nothing moves.
  * Each draw repaints the whole SVG, so the fastest blip sets the rate: a third
- * of a point a step in a quiet sky, and up to 1.25 in a crowd.
+ * of a point a step in a quiet sky, and up to 1.3 in a crowd.
  */
 export function restMs({ blips, observerSpeed, glide }: Plot): number {
   const crowding = Math.min(1, blips.length / CROWD);
@@ -21,7 +21,7 @@ export function restMs({ blips, observerSpeed, glide }: Plot): number {
     speed = Math.max(speed, own);
     isFading ||= member.isLeaving || member.opacity < 1;
   }
-  const stepPt = 0.35 + 0.9 * crowding;
+  const stepPt = 0.35 + 0.95 * crowding;
   const stepMs =
     speed < STILL_PT_PER_S ? Number.POSITIVE_INFINITY : (stepPt / speed) * 1000;
   const fadeMs = isFading ? FADE_STEP_MS * (1 + 5 * crowding) : stepMs;

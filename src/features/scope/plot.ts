@@ -2,6 +2,8 @@ import {
   AHEAD_MS,
   type Blip,
   crowdSizePt,
+  isSlow,
+  PACKED,
   plotBlip,
   speedOver,
   withoutJump,
@@ -84,11 +86,22 @@ export function nextPlot(
 
   const plotting = { nowMs, project, projectAhead };
   const crowdPt = crowdSizePt(roster.size, dial);
+  const isSameSky = last?.input === input;
   const blips: Blip[] = [];
   for (const [icao24, member] of roster) {
+    const was = before.get(icao24);
+    if (
+      roster.size > PACKED &&
+      isSameSky &&
+      was?.member === member &&
+      isSlow(was)
+    ) {
+      blips.push(was);
+      continue;
+    }
     const isFocus = icao24 === focused?.icao24;
     const blip = plotBlip(member, plotting, { dial, crowdPt, isFocus, isGrey });
-    blips.push(withoutJump(blip, before.get(icao24)));
+    blips.push(withoutJump(blip, was));
   }
   const focus = blips.find((blip) => blip.isFocus) ?? null;
   const observer = project(viewpoint.spot);

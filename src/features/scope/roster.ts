@@ -6,7 +6,8 @@ import type { Sighting } from '../visibility/types';
 import { type EasedTrack, easeInto } from './easing';
 import type { ScopeSky } from './types';
 
-export type Standing = 'emergency' | 'military' | 'special' | 'ordinary';
+export type Standing =
+  'emergency' | 'military' | 'special' | 'operator' | 'ordinary';
 
 /** An aircraft on the scope, whatever the lens. */
 export interface Member {
@@ -28,7 +29,8 @@ const FIRST_OPACITY = 0.2;
 export function standingOf(aircraft: Aircraft, identity: Identity): Standing {
   if (emergencyOf(aircraft)) return 'emergency';
   if (identity.isMilitary) return 'military';
-  return identity.isSpecial ? 'special' : 'ordinary';
+  if (identity.isSpecial) return 'special';
+  return identity.operator ? 'operator' : 'ordinary';
 }
 
 export function nextRoster(
@@ -42,6 +44,15 @@ export function nextRoster(
   const enrol = (sighting: Sighting, isOutOfView: boolean): void => {
     const { icao24, track } = sighting;
     const was = last.get(icao24);
+    if (
+      was?.sighting === sighting &&
+      was.opacity === 1 &&
+      was.isOutOfView === isOutOfView &&
+      !was.isLeaving
+    ) {
+      roster.set(icao24, was);
+      return;
+    }
     const isSameFix = was?.eased.track === track;
     const identity = isSameFix ? was.identity : identify(track.aircraft);
     roster.set(icao24, {

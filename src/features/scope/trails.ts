@@ -1,5 +1,5 @@
 import type { LatLon } from '../../shared/geo/sphere';
-import type { Blip, Plotting } from './blips';
+import { type Blip, PACKED, type Plotting } from './blips';
 import { poseAt } from './easing';
 import { foremost } from './importance';
 import { between } from './projection';
@@ -20,7 +20,7 @@ const FOCUS_TRAIL_AGES_S = Array.from(
 );
 
 /** More would hatch the dial and show nothing. */
-const MOST_TRAILS = 30;
+const MOST_WHEN_PACKED = 12;
 /** A fresher fix may lie ahead of a blip that is still easing toward it. */
 const SETTLED_MS = 3000;
 
@@ -52,7 +52,7 @@ export function trailsOf(
   blips: readonly Blip[],
   { nowMs, project }: Plotting,
 ): Trail[] {
-  return foremost(blips, MOST_TRAILS)
+  return foremost(blips, blips.length > PACKED ? MOST_WHEN_PACKED : PACKED)
     .filter(({ member }) => !member.isOutOfView && !member.isLeaving)
     .map((blip) => {
       const agesS = blip.isFocus ? FOCUS_TRAIL_AGES_S : TRAIL_AGES_S;

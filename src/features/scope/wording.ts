@@ -32,6 +32,7 @@ const STANDING_WORDS = {
   emergency: 'emergency',
   military: 'military',
   special: 'special interest',
+  operator: null,
   ordinary: null,
 };
 
@@ -46,6 +47,7 @@ export function spokenRow(
   return [
     identity.title,
     STANDING_WORDS[standingOf(track.aircraft, identity)],
+    identity.operator,
     identity.type?.name,
     `${inline(showDistance(distanceM, units))} ${directionOf(bearingDeg)}`,
     altFt !== null && inline(showAltitude(altFt, units)),

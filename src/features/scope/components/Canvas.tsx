@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import type { ReactElement, ReactNode } from 'react';
 import Svg from 'react-native-svg';
 

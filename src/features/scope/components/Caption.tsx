@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
 import { Text, type TextStyle, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -17,6 +18,7 @@ const HUES: Readonly<Record<Voice, Hue>> = {
   ordinary: 'print',
   observer: 'print',
   focus: 'beacon-print',
+  operator: 'operator',
   military: 'military',
   special: 'special',
   emergency: 'amber-print',
@@ -25,7 +27,7 @@ const HUES: Readonly<Record<Voice, Hue>> = {
 };
 
 /** Clear enough to read over, thin enough to show a blip beneath. */
-const PLATE_ALPHA = 'BF';
+const PLATE_ALPHA = 'D9';
 
 const FADE_IN = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { usePalette } from '../../../shared/design/usePalette';
@@ -16,7 +17,10 @@ interface FaceProps {
 
 const FACING_PT = 48;
 
-/** The only part that renders for a draw. */
+/**
+ * The only part that renders for a draw. Its files use no classes, and their
+ * first line keeps NativeWind's wrapper off every view.
+ */
 export function Face({
   frames,
   hasCompass,

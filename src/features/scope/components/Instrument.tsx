@@ -34,13 +34,13 @@ export const Instrument = memo(function Instrument({
   const { sizePt, facePt } = dial;
   const turn = useTurn(isHeadingUp, loop.turnTo);
   const gesture = useScopeGesture({
-    lastFrame: loop.frames.getState,
+    lastFrame: loop.lastFrame,
     upDeg: turn.upDeg,
     onPick,
     onZoom,
   });
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         aria-hidden
         collapsable={false}

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Point } from '../types';

@@ -1,5 +1,5 @@
 import type { Hue } from '../../../shared/design/tokens';
-import type { Blip } from '../blips';
+import { type Blip, isSlow, PACKED } from '../blips';
 import type { Dial } from '../dial';
 import type { Standing } from '../roster';
 import type { Layer } from './layer';
@@ -9,6 +9,7 @@ import { circlePath, outlinePath } from './paths';
 
 const HUES: Readonly<Record<Standing, Hue>> = {
   ordinary: 'print',
+  operator: 'operator',
   military: 'military',
   special: 'special',
   emergency: 'amber-print',
@@ -91,7 +92,9 @@ export function blipLayers(blips: readonly Blip[], dial: Dial): Layer[] {
   const groups = new Map<string, [Blip, ...Blip[]]>();
   for (const blip of blips) {
     const level = levels.get(blip);
-    const paint = level ? `${paintOf(blip)}-over-${level}` : paintOf(blip);
+    let paint = paintOf(blip);
+    if (level) paint += `-over-${level}`;
+    if (blips.length > PACKED && isSlow(blip)) paint += '-slow';
     const group = groups.get(paint);
     if (group) group.push(blip);
     else groups.set(paint, [blip]);

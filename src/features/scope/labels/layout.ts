@@ -38,8 +38,10 @@ export function nextLayout(
   nowMs: number,
 ): Layout {
   const before = last?.tenures ?? new Map<string, Tenure>();
-  const most = mostLabels(plot);
   const floor = floorOf(plot, upDeg);
+  const most = floor.isPacked
+    ? Math.max(FEWEST, mostLabels(plot) - 4)
+    : mostLabels(plot);
   const aircraft = foremost(
     plot.blips.filter(({ member }) => !member.isLeaving),
     most * 3,
@@ -47,10 +49,16 @@ export function nextLayout(
       importanceOf(blip) +
       (before.get(blip.icao24)?.isShown ? INCUMBENT_DEG : 0),
   );
+  const requests = new Map<Blip, Request>();
+  const requestOf = (blip: Blip): Request => {
+    const request = requests.get(blip) ?? blipRequest(blip, plot);
+    requests.set(blip, request);
+    return request;
+  };
   for (const blip of aircraft) {
     const was = before.get(blip.icao24);
     if (!was?.isShown || was.seatIndex === null) continue;
-    const { room } = labelAt(blipRequest(blip, plot), was.seatIndex, floor);
+    const { room } = labelAt(requestOf(blip), was.seatIndex, floor);
     floor.claims.set(blip.icao24, room);
   }
 
@@ -80,7 +88,7 @@ export function nextLayout(
   const fillTo = (count: number, needOf: (blip: Blip) => Need): void => {
     for (const blip of unseated) {
       if (aircraft.length - unseated.size >= count) break;
-      if (place(blipRequest(blip, plot), needOf(blip))) unseated.delete(blip);
+      if (place(requestOf(blip), needOf(blip))) unseated.delete(blip);
     }
     floor.claims.clear();
   };

@@ -74,8 +74,9 @@ export function* watch(answers, viewpoint, changes = {}, upDegAt = (_ms) => 0) {
     const input = inputOf(sky, changes);
     const endMs = (time + 1) * 1000;
     for (let nowMs = sky.skyMs; nowMs < endMs; nowMs = Math.ceil(frame.dueMs)) {
-      frame = nextFrame(frame, input, upDegAt(nowMs), nowMs);
-      yield frame;
+      const last = frame;
+      frame = nextFrame(last, input, upDegAt(nowMs), nowMs);
+      if (frame !== last) yield frame;
     }
   }
 }
