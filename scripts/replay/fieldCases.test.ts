@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { parseFeed } from '../../server/feed/parse';
+import { ROW as A, feedText } from '../../server/testing/feedServer';
 import { bannerEmergency } from '../../src/features/focus/emergency';
 import { emergencyLine } from '../../src/features/focus/wording';
 import { REACHES } from '../../src/features/visibility/reach';
@@ -8,23 +9,10 @@ import { travel } from '../../src/shared/geo/sphere';
 import { play } from './play';
 
 const HOME = { lat: 51.47, lon: -0.45, altM: 0 };
-const A = {
-  hex: '400a1b',
-  flight: 'BAW117',
-  t: 'A320',
-  lat: 51.49,
-  lon: -0.45,
-  alt_baro: 5000,
-  gs: 250,
-  track: 90,
-  squawk: '1234',
-};
 
 /** The sky after each poll of feed rows, through the backend's parser. */
 function skies(polls, spot = HOME, reach = 'normal') {
-  const answers = polls.map((ac, i) =>
-    parseFeed(JSON.stringify({ now: 1.7e9 + i * 5, ac })),
-  );
+  const answers = polls.map((ac, i) => parseFeed(feedText(ac, 1.7e9 + i * 5)));
   return [...play(answers, { spot, reach, sectors: null })]
     .filter(({ time }) => time % 5 === 0)
     .map(({ sky }) => sky);

@@ -19,7 +19,7 @@ export interface EmergencySighting {
 }
 
 /** One aircraft's emergency, remembered across a flickering code. */
-export interface Episode {
+interface Episode {
   readonly causes: readonly EmergencyCause[];
   readonly lastAtMs: number;
   /** The user has seen it and chosen where to look. */
