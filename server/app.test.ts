@@ -48,7 +48,9 @@ test.each([
 test('a new picture replaces the kept answer', async () => {
   const sources = sourcesOf(ROW);
   const app = appWith({ sources });
-  await app.inject(HERE);
+  for (const _ of [1, 2, 3]) {
+    expect((await app.inject(HERE)).json()[0].squawk).toBe('1234');
+  }
   sources.traffic = sourcesOf({ ...ROW, squawk: '7700' }).traffic;
   expect((await app.inject(HERE)).json()[0].squawk).toBe('7700');
 });

@@ -1,8 +1,4 @@
 import { z } from 'zod';
-import type { Aircraft } from '../../src/shared/api/aircraft';
-import { RAD_PER_DEG } from '../../src/shared/geo/angles';
-import { distanceM, EARTH_RADIUS_M } from '../../src/shared/geo/sphere';
-import { M_PER_NM } from '../../src/shared/units';
 import type { Area } from '../sources';
 
 const MAX_RADIUS_NM = 250;
@@ -25,15 +21,4 @@ export const areaSchema: z.ZodType<Area> = z.object({
 
 export function keyOf({ lat, lon, radiusNm }: Area): string {
   return `${lat},${lon},${radiusNm}`;
-}
-
-export function within(area: Area, aircraft: readonly Aircraft[]): Aircraft[] {
-  const radiusM = area.radiusNm * M_PER_NM;
-  // Latitude alone rules out most of a world picture, with no trigonometry.
-  const bandDeg = radiusM / EARTH_RADIUS_M / RAD_PER_DEG;
-  return aircraft.filter(
-    (one) =>
-      Math.abs(one.lat - area.lat) <= bandDeg &&
-      distanceM(area, one) <= radiusM,
-  );
 }

@@ -2,12 +2,13 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { FeedAnswer } from '../feed/parse';
 import type { Area } from '../sources';
-import { keyOf, within } from './area';
+import { keyOf } from './area';
+import { type Cutter, cutterOf } from './cutter';
 
 const MAX_BODIES = 10_000;
 const MAX_BYTES = 16 * 2 ** 20;
 
-// Quality 2 packs aircraft as tightly as gzip does, in half the time.
+// Higher settings, here and for gzip, double the time to save a tenth at most.
 const BROTLI = {
   params: {
     [constants.BROTLI_PARAM_QUALITY]: 2,
@@ -17,16 +18,16 @@ const BROTLI = {
 
 const ENCODERS = {
   br: (json: string) => brotliCompressSync(json, BROTLI),
-  gzip: (json: string) => gzipSync(json),
+  gzip: (json: string) => gzipSync(json, { level: 5 }),
   identity: (json: string) => Buffer.from(json),
 };
 
 export type Encoding = keyof typeof ENCODERS;
 
 interface Body {
-  /** Weak, so that an old body does not keep a whole world picture alive. */
-  readonly picture: WeakRef<FeedAnswer>;
-  readonly bytes: Uint8Array;
+  /** A number, so that an old body does not keep a world picture alive. */
+  readonly serial: number;
+  readonly bytes?: Uint8Array;
 }
 
 export interface Bodies {
@@ -34,22 +35,34 @@ export interface Bodies {
   heldBytes(): number;
 }
 
-/** An area is cut, serialised and compressed once for each picture. */
+/**
+ * An area's answer is kept once a second phone asks for it from one picture.
+ * Keeping those of lone phones too would only fill the heap with garbage.
+ */
 export function createBodies(): Bodies {
   const bodies = new LRUCache<string, Body>({
     max: MAX_BODIES,
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ bytes }) => bytes.length,
+    sizeCalculation: ({ bytes }) => bytes?.length ?? 1,
   });
+  const cutters = new WeakMap<FeedAnswer, { serial: number; cut: Cutter }>();
+  let pictures = 0;
   return {
     of(picture, area, encoding) {
+      let cutter = cutters.get(picture);
+      if (!cutter) {
+        cutter = { serial: pictures++, cut: cutterOf(picture.aircraft) };
+        cutters.set(picture, cutter);
+      }
+      const { serial, cut } = cutter;
       const key = `${encoding} ${keyOf(area)}`;
       const kept = bodies.get(key);
-      if (kept?.picture.deref() === picture) return kept.bytes;
-      const json = JSON.stringify(within(area, picture.aircraft));
+      const isRepeat = kept?.serial === serial;
+      if (isRepeat && kept.bytes) return kept.bytes;
+      const bytes = ENCODERS[encoding](cut(area));
       // Copied, because zlib's result is a view that pins a 16 KB block.
-      const bytes = new Uint8Array(ENCODERS[encoding](json));
-      bodies.set(key, { picture: new WeakRef(picture), bytes });
+      const copy = isRepeat ? new Uint8Array(bytes) : undefined;
+      bodies.set(key, { serial, bytes: copy });
       return bytes;
     },
     heldBytes: () => bodies.calculatedSize,

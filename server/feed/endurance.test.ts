@@ -53,8 +53,8 @@ test('answers kept for reuse stay under 16 MB', () => {
   }));
   const picture = parseFeed(feedText(rows));
   const bodies = createBodies();
-  for (let radiusNm = 1; radiusNm < 200; radiusNm++) {
-    bodies.of(picture, { ...ROW, radiusNm }, 'identity');
+  for (let asked = 2; asked < 400; asked++) {
+    bodies.of(picture, { ...ROW, radiusNm: asked >> 1 }, 'identity');
   }
   expect(bodies.heldBytes() / 2 ** 20).toBeCloseTo(16, 0);
 });

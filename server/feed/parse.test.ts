@@ -140,6 +140,7 @@ test('of two rows for one address the later position wins', () => {
 test.each([
   ['<html>', 'a web page'],
   ['{"ac":[{"lat":51.49', 'cut short'],
+  ['{"ac":[{"hex":"400a1b","lat":"1","lon":"2"}],"now":1}', 'are text'],
   ['[]', '"ac" or "aircraft"'],
   ['{"ac":[]}', '"now"'],
   ['{"ac":[],"now":1,"msg":"Rate limited"}', 'error report'],

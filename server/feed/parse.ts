@@ -13,14 +13,15 @@ export class FeedFormatError extends Error {}
 const SECONDS_BELOW = 1e11;
 const LATEST_MS = Date.UTC(9999, 0);
 
-function jsonOf(text: string): unknown {
+export function jsonOf(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch (cause) {
-    const kind = text.trimStart().startsWith('<')
-      ? 'a web page, not JSON'
-      : 'not valid JSON, or cut short';
-    throw new FeedFormatError(kind, { cause });
+  } catch (error) {
+    if (text.trimStart().startsWith('<')) {
+      throw new FeedFormatError('a web page, not JSON');
+    }
+    const place = / at position \d+/.exec(String(error))?.[0] ?? '';
+    throw new FeedFormatError(`not valid JSON${place}, or cut short`);
   }
 }
 
@@ -32,8 +33,7 @@ function timeOf(now: unknown): number {
 }
 
 /** Reads an answer of readsb, dump1090 or any ADS-B Exchange style v2 API. */
-export function parseFeed(text: string): FeedAnswer {
-  const envelope = jsonOf(text);
+export function answerOf(envelope: unknown): FeedAnswer {
   const rows = isRecord(envelope) && (envelope.ac ?? envelope.aircraft);
   if (!isRecord(envelope) || !Array.isArray(rows)) {
     throw new FeedFormatError('missing an "ac" or "aircraft" list');
@@ -57,5 +57,14 @@ export function parseFeed(text: string): FeedAnswer {
   if (rows.length > 0 && !rows.some((row) => isRecord(row) && addressOf(row))) {
     throw new FeedFormatError('a list in which no row has a "hex" address');
   }
+  if (latest.size === 0 && rows.some((row) => typeof row?.lat === 'string')) {
+    throw new FeedFormatError(
+      'a list whose "lat" values are text, not numbers',
+    );
+  }
   return { feedAtMs, aircraft: [...latest.values()] };
+}
+
+export function parseFeed(text: string): FeedAnswer {
+  return answerOf(jsonOf(text));
 }

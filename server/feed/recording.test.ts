@@ -42,6 +42,7 @@ test.each([
     `${first}\n\n${second.slice(0, 30)}`,
     /cut\.jsonl, line 3, is not valid JSON/,
   ],
+  ['list.json', `[${first},${second}]`, /one answer a line/],
   ['blank.json', '\n', /blank\.json is empty/],
   [
     'cut.json.gz',

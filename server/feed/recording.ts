@@ -31,6 +31,9 @@ function answerAt(place: string, text: string): FeedAnswer {
 export function readRecording(path: string): FeedAnswer[] {
   const text = textOf(path);
   if (text.trim() === '') throw new Error(`${path} is empty`);
+  if (/^\s*\[/.test(text)) {
+    throw new Error(`${path} is a JSON list; write one answer a line instead`);
+  }
   // In one answer spread over lines, the first line never closes its brace.
   const isAnswerPerLine =
     /\.(jsonl|ndjson)(\.gz)?$/i.test(path) || /^\s*\{.*\}\s*\n\s*\{/.test(text);
