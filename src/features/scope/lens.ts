@@ -8,7 +8,7 @@ import type { ScopeInput } from './types';
 const KNEES_M: Readonly<Record<Reach, number>> = {
   overhead: 2200,
   near: 2400,
-  normal: 2400,
+  normal: 2100,
   far: 6000,
 };
 

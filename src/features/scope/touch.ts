@@ -1,3 +1,4 @@
+import { GLIDE_MS } from '../../shared/design/tokens';
 import { emergencyOf } from '../focus/emergency';
 import type { Sighting } from '../visibility/types';
 import type { Frame } from './frame';
@@ -55,7 +56,7 @@ export function nextTap(
 ): Tap {
   const isRepeat =
     last !== null &&
-    nowMs - last.atMs <= REPEAT_MS &&
+    nowMs - last.atMs <= (last.cluster.length > 1 ? REPEAT_MS : GLIDE_MS) &&
     apartPt(at, last.at) <= REACH_PT / 2 &&
     last.cluster.length > 0;
   const found = isRepeat ? last.cluster : clusterAt(frame, at, upDeg);

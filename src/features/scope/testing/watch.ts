@@ -1,3 +1,5 @@
+export { crowd } from '../../../../bench/scope/flights';
+
 import { play } from '../../../../scripts/replay/play';
 import type { FeedAnswer } from '../../../../server/feed/parse';
 import { fly } from '../../../../server/standin/motion';

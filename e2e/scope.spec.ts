@@ -1,0 +1,228 @@
+import { expect, test } from './support/fixture';
+
+const A = {
+  icao24: '400a1b',
+  callsign: 'BAW117',
+  typeCode: 'A320',
+  lat: 51.49,
+  lon: -0.45,
+  trackDeg: 90,
+};
+const EAST = {
+  callsign: 'BAW200',
+  bearingDeg: 90,
+  distanceM: 9000,
+  altBaroFt: 9000,
+};
+
+const part = (page, id) => page.getByTestId(`scope-${id}`);
+const card = (page) => page.getByTestId('focus-card');
+
+async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Whole points from the dial's centre. */
+async function offsetOf(page, id) {
+  const [at, centre] = [
+    await middleOf(part(page, id)),
+    await middleOf(part(page, 'dial')),
+  ];
+  return {
+    x: Math.round(at.x - centre.x) || 0,
+    y: Math.round(at.y - centre.y) || 0,
+  };
+}
+
+/** The turn on screen, summed over the element and its ancestors. */
+function turnOf(locator) {
+  return locator.evaluate((element) => {
+    let matrix = new DOMMatrix();
+    for (let node = element; node; node = node.parentElement) {
+      matrix = new DOMMatrix(getComputedStyle(node).transform).multiply(matrix);
+    }
+    return Math.round((Math.atan2(matrix.b, matrix.a) * 180) / Math.PI) || 0;
+  });
+}
+
+const point = (page, deg) =>
+  page.evaluate((deg) => window.localDevices.compass.point(deg), deg);
+
+test('the focus is the centre until one tap centres the observer, and that is kept', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([A]);
+  await app.open();
+  await expect.poll(() => offsetOf(page, 'focus-ring')).toEqual({ x: 0, y: 0 });
+  expect((await offsetOf(page, 'observer')).y).toBeGreaterThanOrEqual(20);
+
+  await part(page, 'centre').tap();
+  await expect.poll(() => offsetOf(page, 'observer')).toEqual({ x: 0, y: 0 });
+  await page.reload();
+  await expect(part(page, 'centre')).toContainText('On me');
+});
+
+test('taps focus a blip, and step through a cluster', async ({ page, app }) => {
+  app.standIn.setFlights([
+    A,
+    EAST,
+    { ...EAST, callsign: 'BAW300', distanceM: 9800 },
+  ]);
+  await app.open();
+  await expect(card(page)).toContainText('BA 117');
+  const { x, y } = await middleOf(part(page, 'blips-print'));
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
+  await expect(card(page)).toContainText('BA 300');
+});
+
+test('a pinch changes the stretch, and a knob resets it', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([A, EAST]);
+  await app.open();
+  await expect(part(page, 'label-400a1b')).toBeVisible();
+  await expect.poll(() => offsetOf(page, 'focus-ring')).toEqual({ x: 0, y: 0 });
+  const before = await offsetOf(page, 'observer');
+  const { x, y } = await middleOf(part(page, 'dial'));
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, gapPt) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: gapPt
+        ? [
+            { x: x - gapPt, y, id: 0 },
+            { x: x + gapPt, y, id: 1 },
+          ]
+        : [],
+    });
+  await touch('touchStart', 30);
+  for (let gapPt = 35; gapPt <= 100; gapPt += 5)
+    await touch('touchMove', gapPt);
+  await touch('touchEnd');
+
+  await expect
+    .poll(async () => (await offsetOf(page, 'observer')).y)
+    .toBeGreaterThan(before.y + 10);
+  await expect(card(page)).toContainText('BA 117');
+  await part(page, 'reset-zoom').tap();
+  await expect.poll(() => offsetOf(page, 'observer')).toEqual(before);
+  await expect(part(page, 'reset-zoom')).toBeHidden();
+});
+
+test('case 12: facing east, an aircraft to the north is on the left and labels stay upright', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([A]);
+  await app.open({
+    settings: { scopeCentre: 'observer' },
+    devices: ['compass'],
+  });
+  await expect(part(page, 'label-400a1b')).toBeVisible();
+  await point(page, 90);
+  await expect.poll(() => turnOf(part(page, 'facing'))).toBe(90);
+
+  await part(page, 'orientation').tap();
+  await expect.poll(() => turnOf(part(page, 'turning'))).toBe(-90);
+  const { x, y } = await offsetOf(page, 'focus-ring');
+  expect(x).toBeLessThan(-20);
+  expect(y).toBe(0);
+  expect(await turnOf(part(page, 'label-400a1b'))).toBe(0);
+  expect(await turnOf(part(page, 'facing'))).toBe(0);
+});
+
+test('case 14: a compass that flickers across north never swings the dial round', async ({
+  page,
+  app,
+}) => {
+  await app.open({
+    settings: { orientation: 'heading' },
+    devices: ['compass'],
+  });
+  await expect(part(page, 'label-you')).toBeVisible();
+  for (const deg of [17, 359, 17, 359, 361.4]) {
+    await point(page, deg);
+    for (let look = 0; look < 4; look++) {
+      expect(Math.abs(await turnOf(part(page, 'turning')))).toBeLessThanOrEqual(
+        17,
+      );
+      await page.waitForTimeout(40);
+    }
+  }
+  await expect
+    .poll(async () => Math.abs(await turnOf(part(page, 'turning'))))
+    .toBeLessThanOrEqual(4);
+});
+
+test('case 14: with no compass, north is up and a note says why', async ({
+  page,
+  app,
+}) => {
+  await app.open({
+    settings: { orientation: 'heading' },
+    devices: ['compass'],
+  });
+  await expect(part(page, 'note')).toHaveText('No compass on this device');
+  await expect(part(page, 'orientation')).toContainText('North up');
+  expect(await turnOf(part(page, 'turning'))).toBe(0);
+});
+
+test('the sweep turns while idle, and stands still under reduced motion', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  const first = await turnOf(part(page, 'sweep'));
+  await expect.poll(() => turnOf(part(page, 'sweep'))).not.toBe(first);
+
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await expect(part(page, 'sweep')).toBeAttached();
+  await app.advance(2);
+  expect(await turnOf(part(page, 'sweep'))).toBe(0);
+});
+
+test('no label is cut short, whatever its letters', async ({ page, app }) => {
+  const callsigns = ['WWMW8888', 'IIL1JFE', 'QOQ4GNH', 'BPRSTZ0', 'ACDKUVXY'];
+  app.standIn.setFlights(
+    callsigns.map((callsign, index) => ({
+      callsign,
+      bearingDeg: index * 72,
+      distanceM: 9000,
+      altBaroFt: 44_400,
+      vertRateFpm: -900,
+    })),
+  );
+  await app.open();
+  const lines = page.getByTestId(/^scope-label-/).locator('div');
+  await expect(lines.filter({ hasText: '↓' })).toHaveCount(callsigns.length);
+  const cut = await lines.evaluateAll((all) =>
+    all
+      .filter((line) => line.scrollWidth > line.clientWidth)
+      .map((line) => line.textContent),
+  );
+  expect(cut).toEqual([]);
+});
+
+test('a screen reader gets a list, and can focus from it', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([A, { ...EAST, dbFlags: 1 }]);
+  await app.open();
+  const rows = page
+    .getByRole('group', { name: /Aircraft on the scope/ })
+    .getByRole('button');
+  await expect(rows.first()).toHaveAccessibleName(
+    'BA 117, Airbus A320, 1.2 nm north, 5,000 ft, in focus',
+  );
+  await expect(rows.last()).toHaveAccessibleName(
+    'BA 200, military, 4.9 nm east, 9,000 ft',
+  );
+  await rows.last().dispatchEvent('click');
+  await expect(card(page)).toContainText('BA 200');
+});

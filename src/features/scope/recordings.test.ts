@@ -1,0 +1,46 @@
+import { describe, expect, test } from 'vitest';
+import { hasSharedData, sharedPath } from '../../../scripts/sharedData';
+import { readRecording } from '../../../server/feed/recording';
+import { audit } from './testing/audit';
+import { flownOn, viewpointOf, watch } from './testing/watch';
+
+const RUNS = ['overhead', 'near', 'normal', 'far'].flatMap((reach) => [
+  [reach, 'aircraft'],
+  [reach, 'observer'],
+]);
+
+const SKIES = {
+  Paris: {
+    spot: { lat: 49.01, lon: 2.55, altM: 110 },
+    read: () =>
+      readRecording(
+        sharedPath('data/series/opensky-paris-2021-as-v2.jsonl.gz'),
+      ),
+  },
+  JFK: {
+    spot: { lat: 40.641, lon: -73.778, altM: 4 },
+    read: () =>
+      flownOn(
+        readRecording(sharedPath('data/snapshots/adsblol-kjfk-2026.json'))[0],
+        60,
+      ),
+  },
+};
+
+describe.skipIf(!hasSharedData).each(Object.entries(SKIES))(
+  '%s (skipped without ../shared/data)',
+  (_name, { spot, read }) => {
+    const answers = hasSharedData ? read() : [];
+
+    test.each(RUNS)('%s, centred on the %s', (reach, centre) => {
+      const found = audit(watch(answers, viewpointOf(reach, spot), { centre }));
+      expect(found.overlaps).toBe(0);
+      expect(found.offScope).toBe(0);
+      expect(found.labelledOfFew).toBeGreaterThan(0.97);
+      expect(found.eightOfMany).toBe(1);
+      expect(found.movesPerMinute).toBeLessThan(1);
+      expect(found.longestStepPt).toBeLessThanOrEqual(1.5);
+      expect(found.astray).toBeLessThan(0.01);
+    });
+  },
+);
