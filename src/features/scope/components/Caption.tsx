@@ -34,7 +34,7 @@ const FADE_IN = {
   animationDuration: 250,
 };
 
-interface CaptionProps {
+export interface CaptionProps {
   readonly label: Label;
   readonly dial: Dial;
   readonly palette: Palette;
@@ -47,7 +47,7 @@ function alignment(offsetPt: number): 'flex-start' | 'center' | 'flex-end' {
 }
 
 /** Moving is the pin's work, so a caption renders only when it reads anew. */
-function isSame(a: CaptionProps, b: CaptionProps): boolean {
+export function readsSame(a: CaptionProps, b: CaptionProps): boolean {
   const [was, now] = [a.label, b.label];
   return (
     a.dial === b.dial &&
@@ -135,4 +135,4 @@ export const Caption = memo(function Caption({
       </View>
     </Animated.View>
   );
-}, isSame);
+}, readsSame);

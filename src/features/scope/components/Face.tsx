@@ -1,13 +1,17 @@
 /** @jsxImportSource react */
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import {
+  type ReactElement,
+  startTransition,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { usePalette } from '../../../shared/design/usePalette';
 import type { DrawLoop } from '../drawLoop';
 import type { TurnStyle } from '../useTurn';
-import { Caption } from './Caption';
 import { Facing } from './Facing';
 import { Picture } from './Picture';
 import { Pin } from './Pin';
+import { Tag } from './Tag';
 
 interface FaceProps {
   readonly frames: DrawLoop['frames'];
@@ -27,7 +31,12 @@ export function Face({
   upright,
 }: FaceProps): ReactElement | null {
   const palette = usePalette();
-  const frame = useStore(frames);
+  const [frame, setFrame] = useState(frames.getState);
+  // A transition renders in slices, and gives way to a tap or a swipe.
+  useLayoutEffect(
+    () => frames.subscribe((next) => startTransition(() => setFrame(next))),
+    [frames],
+  );
   if (!frame) return null;
   const { plot, layout } = frame;
   const { dial } = plot.input;
@@ -40,14 +49,13 @@ export function Face({
       )}
       <Picture plot={plot} palette={palette} />
       {layout.labels.map((label) => (
-        <Pin key={label.key} at={label.seat.anchor}>
-          <Caption
-            label={label}
-            dial={dial}
-            palette={palette}
-            upright={upright}
-          />
-        </Pin>
+        <Tag
+          key={label.key}
+          label={label}
+          dial={dial}
+          palette={palette}
+          upright={upright}
+        />
       ))}
     </>
   );

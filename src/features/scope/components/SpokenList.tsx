@@ -41,8 +41,20 @@ interface SpokenListProps
 /** Nobody listens further down; stepping the focus reaches the rest. */
 const MOST_ROWS = 20;
 
+/** Each answer renews the list; at each tick a screen reader would only chatter. */
+function isSameNews(a: SpokenListProps, b: SpokenListProps): boolean {
+  return (
+    a.focused?.track === b.focused?.track &&
+    a.marks[0]?.track === b.marks[0]?.track &&
+    a.inView.length === b.inView.length &&
+    a.marks.length === b.marks.length &&
+    a.units === b.units &&
+    a.onPick === b.onPick
+  );
+}
+
 /** Clear bands behind the dial: VoiceOver skips views without size or opacity. */
-export function SpokenList({
+export const SpokenList = memo(function SpokenList({
   inView,
   marks,
   focused,
@@ -81,4 +93,4 @@ export function SpokenList({
       )}
     </View>
   );
-}
+}, isSameNews);

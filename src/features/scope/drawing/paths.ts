@@ -31,13 +31,33 @@ export function wedgePath(
   return `M0 0L${pair(polar(fromDeg, r))}A${r} ${r} 0 0 1 ${pair(polar(toDeg, r))}z`;
 }
 
+/** In square points. */
+const SMALLEST_CORNER = 0.2;
+
+/** Drops the corners that are too small to see, least first (Visvalingam). */
+function simplified(corners: readonly Point[]): readonly Point[] {
+  const areas = corners.map((at, index) => {
+    const [a, b] = [corners[index - 1], corners[index + 1]];
+    if (!a || !b) return Number.POSITIVE_INFINITY;
+    return (
+      Math.abs((a.x - at.x) * (b.y - at.y) - (b.x - at.x) * (a.y - at.y)) / 2
+    );
+  });
+  const least = Math.min(...areas);
+  if (least >= SMALLEST_CORNER) return corners;
+  return simplified(
+    corners.filter((_, index) => index !== areas.indexOf(least)),
+  );
+}
+
 function trace(half: Half, turnDeg: number, sizePt: number): string {
   const turn = rotator(turnDeg);
-  const right: Point[] = [];
+  const corners: Point[] = [];
   for (let index = 0; index < half.length; index += 2) {
     const [x = 0, y = 0] = half.slice(index, index + 2);
-    right.push({ x: (x * sizePt) / 10, y: (y * sizePt) / 10 });
+    corners.push({ x: (x * sizePt) / 10, y: (y * sizePt) / 10 });
   }
+  const right = simplified(corners);
   const left = right.slice(1, -1).map(({ x, y }) => ({ x: -x, y }));
   let pen = { x: 0, y: 0 };
   const steps = [...right, ...left.reverse()].map((corner) => {

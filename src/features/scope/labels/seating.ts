@@ -17,7 +17,7 @@ const KEEP_GAP_PT = 1;
 const TAKE_GAP_PT = 3;
 const EVICTION_COST = 15;
 /** For a seat that is lost at once; less, the longer it lasts. */
-const SHORT_LIFE_COST = 5;
+const SHORT_LIFE_COST = 8;
 const LATER_COVER_SHARE = 0.07;
 /** A move must save at least this. */
 const WORTH_MOVING = 2;
@@ -64,9 +64,11 @@ export function coverCost({ room, seat }: Label, floor: Floor): number {
       halfHeightPt: 0,
       radiusPt: (leader.toPt - leader.fromPt) / 4,
     };
+  const nearPt = Math.abs(offset.y) + 3 * room.halfHeightPt;
   let total = 0;
   for (const { room: other, cost } of floor.clutter()) {
-    if (other.anchor === room.anchor) continue;
+    if (Math.abs(other.y - room.y) > nearPt || other.anchor === room.anchor)
+      continue;
     if (touches(room, other, 0)) total += cost;
     else if (stem && touches(stem, other, 0)) total += cost / 2;
   }
