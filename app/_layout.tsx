@@ -10,7 +10,7 @@ import { startCrashReports } from '../src/shared/crash/reports';
 import { usePalette } from '../src/shared/design/usePalette';
 import { useTypefaces } from '../src/shared/design/useTypefaces';
 
-export { CrashScreen as ErrorBoundary } from '../src/shared/crash/CrashScreen';
+export { SkyCrashScreen as ErrorBoundary } from '../src/features/sky/pro/SkyCrashScreen';
 
 startCrashReports();
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { storedRecord } from './storedRecord';
-import { disk } from './testing/fakeDisk';
+import disk from './testing/fakeDisk';
 import { useStorageFaults } from './useStorageFaults';
 
 vi.mock(

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { openEnvelope, saveEnvelope } from './envelope';
+import { type Opened, openEnvelope, saveEnvelope } from './envelope';
 import { type StorageFault, useStorageFaults } from './useStorageFaults';
 
 type StoredRecord<Shape> = UseBoundStore<StoreApi<Shape>> & {
@@ -28,8 +28,12 @@ export function storedRecord<Shape extends object>(
 
   // Every save reads first, so a failed read never leads to an overwrite.
   async function sync(): Promise<StorageFault['kind'] | null> {
-    const found = await openEnvelope(key).catch(() => null);
-    if (!found) return unsaved ? 'write' : 'read';
+    let found: Opened;
+    try {
+      found = await openEnvelope(key);
+    } catch {
+      return unsaved ? 'write' : 'read';
+    }
     if (!loaded) {
       loaded = schema.parse({ ...found.envelope.state, ...unsaved });
       store.setState(loaded, true);

@@ -1,5 +1,5 @@
 /** Stands in for AsyncStorage under Vitest. */
-export const disk = {
+const disk = {
   files: new Map<string, string>(),
   canRead: true,
   canWrite: true,

@@ -7,7 +7,7 @@ import { localValue } from '../../../../device/localValue';
 import { makeLocalSpeaker } from '../../../../device/speaker/local';
 import { makeLocalWakeLock } from '../../../../device/wake-lock/local';
 import { airportByIcao } from '../../../../shared/data/airports';
-import { disk } from '../../../../shared/storage/testing/fakeDisk';
+import disk from '../../../../shared/storage/testing/fakeDisk';
 import { EMPTY_SKY, stepSky } from '../../step';
 
 const HOME = { lat: 51.47, lon: -0.45, altM: 0 };
