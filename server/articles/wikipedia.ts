@@ -9,7 +9,7 @@ const GAP_MS = 600;
 const DAY_MS = 86_400_000;
 const KEPT_MS = 7 * DAY_MS;
 const MISS_KEPT_MS = DAY_MS;
-const TEXT_CREDIT = 'Text by Wikipedia’s contributors, under CC BY-SA 4.0.';
+const TEXT_CREDIT = 'Text from Wikipedia, CC BY-SA 4.0.';
 
 /** Commons takes free pictures only; those on Wikipedia itself may be non-free. */
 const COMMONS_FILE =

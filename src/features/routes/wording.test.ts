@@ -4,11 +4,13 @@ import { codeOf, shortName } from './wording';
 const AIRPORT = { icao: 'KJFK', iata: null, city: null, name: '' };
 
 test.each([
-  ['John F Kennedy International Airport', 'John F Kennedy'],
-  ['London Heathrow Airport', 'London Heathrow'],
-  ['Amsterdam Airport Schiphol', 'Amsterdam Airport Schiphol'],
-])('%s is written as %s', (name, written) => {
-  expect(shortName({ ...AIRPORT, name })).toBe(written);
+  ['Hamad International Airport', 'Doha', 'Doha Hamad'],
+  ['Zürich Airport', 'Zurich', 'Zürich'],
+  ['John F Kennedy International Airport', 'New York', 'John F Kennedy'],
+  ['London Heathrow Airport', 'London', 'London Heathrow'],
+  ['Amsterdam Airport Schiphol', null, 'Amsterdam Airport Schiphol'],
+])('%s in %s is written as %s', (name, city, written) => {
+  expect(shortName({ ...AIRPORT, name, city })).toBe(written);
 });
 
 test('an airport with no IATA code shows its ICAO code', () => {

@@ -33,7 +33,7 @@ export function Picture({
           testID="article-picture"
           source={{ uri: url, headers: HEADERS }}
           accessibilityLabel={title}
-          style={{ aspectRatio: 3 / 2 }}
+          style={{ height: 240 }}
           onError={() => setHasFailed(true)}
         />
       </View>
