@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { groundElevationM, nearestAirport } from '../../shared/data/airports';
 import { usePreferences } from '../settings/usePreferences';
@@ -69,6 +70,8 @@ export function useLocationForm(): LocationFormState {
       const final = readDraft(withPairSpread(draft), saved, units);
       if (!final.place || final.faults.elevation) {
         setHasTriedSaving(true);
+        const said = Object.values(final.faults).join(' ');
+        AccessibilityInfo.announceForAccessibility(said);
         return false;
       }
       const manualLocation = { ...final.place, altM: final.altM };

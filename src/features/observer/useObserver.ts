@@ -6,7 +6,7 @@ import { usePreferences } from '../settings/usePreferences';
 import { observerAt, settle } from './settle';
 import type { Observer } from './types';
 
-export type GpsState = LocationReport['kind'] | 'checking';
+type GpsState = LocationReport['kind'] | 'checking';
 
 interface ObserverState {
   readonly observer: Observer | null;

@@ -37,7 +37,7 @@ export function Field({
         {...input}
       />
       {fault ? (
-        <Words role="alert" aria-live="polite" size="note" hue="fault">
+        <Words role="alert" size="note" hue="fault">
           {fault}
         </Words>
       ) : (
