@@ -1,5 +1,6 @@
 import type { Aircraft } from '../../src/shared/api/aircraft';
 import { addressOf, aircraftOf, isRecord } from './row';
+import { slicesOf } from './slices';
 
 export interface FeedAnswer {
   /** When the feed took this picture, on its own clock. */
@@ -13,15 +14,15 @@ export class FeedFormatError extends Error {}
 const SECONDS_BELOW = 1e11;
 const LATEST_MS = Date.UTC(9999, 0);
 
-export function jsonOf(text: string): unknown {
+function jsonOf<Value = unknown>(text: string): Value {
   try {
     return JSON.parse(text);
-  } catch (error) {
-    if (text.trimStart().startsWith('<')) {
-      throw new FeedFormatError('a web page, not JSON');
-    }
-    const place = / at position \d+/.exec(String(error))?.[0] ?? '';
-    throw new FeedFormatError(`not valid JSON${place}, or cut short`);
+  } catch {
+    throw new FeedFormatError(
+      text.trimStart().startsWith('<')
+        ? 'a web page, not JSON'
+        : 'not valid JSON, or cut short',
+    );
   }
 }
 
@@ -32,8 +33,26 @@ function timeOf(now: unknown): number {
   return Math.round(now < SECONDS_BELOW ? now * 1000 : now);
 }
 
-/** Reads an answer of readsb, dump1090 or any ADS-B Exchange style v2 API. */
-export function answerOf(envelope: unknown): FeedAnswer {
+/** A failure must never pass for an empty sky. */
+function checkEmptySky(rows: readonly unknown[], message: unknown): void {
+  const records = rows.filter(isRecord);
+  if (rows.length === 0 && (message ?? 'No error') !== 'No error') {
+    throw new FeedFormatError('an error report ("msg" is not "No error")');
+  }
+  if (rows.length > 0 && !records.some(addressOf)) {
+    throw new FeedFormatError('a list in which no row has a "hex" address');
+  }
+  if (records.some(({ lat }) => typeof lat === 'string')) {
+    throw new FeedFormatError(
+      'a list whose "lat" values are text, not numbers',
+    );
+  }
+}
+
+/** Yields every few milliseconds of work. */
+function* parseSteps(text: string): Generator<void, FeedAnswer> {
+  const slices = slicesOf(text);
+  const envelope = jsonOf(slices.envelope);
   const rows = isRecord(envelope) && (envelope.ac ?? envelope.aircraft);
   if (!isRecord(envelope) || !Array.isArray(rows)) {
     throw new FeedFormatError('missing an "ac" or "aircraft" list');
@@ -41,30 +60,38 @@ export function answerOf(envelope: unknown): FeedAnswer {
   const feedAtMs = timeOf(envelope.now);
 
   const latest = new Map<string, Aircraft>();
-  for (const row of rows) {
+  const keep = (row: unknown): void => {
     const aircraft = isRecord(row) && aircraftOf(row, feedAtMs);
-    if (!aircraft) continue;
+    if (!aircraft) return;
     const twin = latest.get(aircraft.icao24);
     if (!twin || twin.lastSeenAt < aircraft.lastSeenAt) {
       latest.set(aircraft.icao24, aircraft);
     }
+  };
+  rows.forEach(keep);
+  for (const list of slices.lists) {
+    yield;
+    jsonOf<unknown[]>(list).forEach(keep);
   }
-
-  // A failure must never pass for an empty sky.
-  if (rows.length === 0 && (envelope.msg ?? 'No error') !== 'No error') {
-    throw new FeedFormatError('an error report ("msg" is not "No error")');
-  }
-  if (rows.length > 0 && !rows.some((row) => isRecord(row) && addressOf(row))) {
-    throw new FeedFormatError('a list in which no row has a "hex" address');
-  }
-  if (latest.size === 0 && rows.some((row) => typeof row?.lat === 'string')) {
-    throw new FeedFormatError(
-      'a list whose "lat" values are text, not numbers',
-    );
-  }
+  if (latest.size === 0) checkEmptySky(rows, envelope.msg);
   return { feedAtMs, aircraft: [...latest.values()] };
 }
 
+/** Reads an answer of readsb, dump1090 or any ADS-B Exchange style v2 API. */
 export function parseFeed(text: string): FeedAnswer {
-  return answerOf(jsonOf(text));
+  const steps = parseSteps(text);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** As parseFeed, but lets requests be served on the way. */
+export async function parseFeedGently(text: string): Promise<FeedAnswer> {
+  const steps = parseSteps(text);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await new Promise((resume) => setImmediate(resume));
+  }
 }

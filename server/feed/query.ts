@@ -3,7 +3,7 @@ import { type Get, retryAfterMs } from '../upstream/get';
 import { hasStopped, readClock } from './clock';
 import { type Centre, nameOf, queryUrl } from './coverage';
 import { isTooOld, MAX_AGE_MS } from './freshness';
-import { answerOf, type FeedAnswer, FeedFormatError, jsonOf } from './parse';
+import { FeedFormatError, parseFeedGently } from './parse';
 import type { Board, FeedSettings, Picture } from './types';
 
 /** Just under a phone's 5 s, so that a lone phone finds the turn free. */
@@ -27,16 +27,6 @@ export const NEW_BOARD: Board = {
 export interface Outcome {
   readonly board: Board;
   readonly picture?: Picture;
-}
-
-/** A world answer takes tens of ms a step, so phones are served in between. */
-async function parseInSteps(text: string): Promise<FeedAnswer> {
-  const breathe = (): Promise<void> =>
-    new Promise((done) => setImmediate(done));
-  await breathe();
-  const envelope = jsonOf(text);
-  await breathe();
-  return answerOf(envelope);
 }
 
 /** Asks the feed once. It never throws: a failure is written on the board. */
@@ -68,7 +58,7 @@ export async function queryFeed(
       return failed(`it answered ${status}`, gapMs, retryAfterMs(headers));
     }
 
-    const answer = await parseInSteps(text);
+    const answer = await parseFeedGently(text);
     const clock = readClock(board.clock, answer.feedAtMs, headers, arrivedAtMs);
     const shot = { centre, askedAtMs, arrivedAtMs, offsetMs: clock.offsetMs };
     const picture = { ...shot, answer };
