@@ -85,9 +85,10 @@ test('check 8: an inbound alert fires once in 30 min, across a restart', async (
 }) => {
   const chip = page.getByTestId('alert-chip');
   async function approachAfter(minutes) {
+    await page.goto(`${app.standIn.url}/health`);
     await page.clock.fastForward(minutes * 60_000);
     app.standIn.setFlights([GLOBEMASTER]);
-    await page.reload();
+    await page.goto(app.standIn.url);
     await page.getByTestId('sky-idle').waitFor();
     await app.advance(15);
   }

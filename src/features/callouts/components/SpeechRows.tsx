@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Pill } from '../../../shared/components/Pill';
 import { Words } from '../../../shared/components/Words';
 import { usePalette } from '../../../shared/design/usePalette';
@@ -40,6 +40,11 @@ export function SpeechRows(): ReactElement {
           </ActionRow>
           <Slider
             aria-label={WORDING.speed}
+            {...(Platform.OS === 'web' && {
+              'aria-valuenow': speechRate,
+              'aria-valuemin': SPEECH_RATES.slowest,
+              'aria-valuemax': SPEECH_RATES.fastest,
+            })}
             style={{ height: 44 }}
             minimumValue={SPEECH_RATES.slowest}
             maximumValue={SPEECH_RATES.fastest}
