@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import app from '../app.json';
-import { dependencies } from '../package.json';
+import { devDependencies } from '../package.json';
 import { PALETTES } from '../src/shared/design/tokens';
 import { EXPO_CLI, EXPO_ENV } from './expo';
 
@@ -32,7 +32,9 @@ test('iOS asks for location while in use, and nothing else', () => {
 });
 
 test('Android holds only the permissions that the app uses', () => {
-  const held = new Set(Object.keys(dependencies).flatMap(libraryPermissions));
+  const held = new Set(
+    Object.keys(devDependencies).flatMap(libraryPermissions),
+  );
   for (const { $: entry } of manifest['uses-permission']) {
     if (entry['tools:node'] === 'remove') held.delete(entry['android:name']);
     else held.add(entry['android:name']);

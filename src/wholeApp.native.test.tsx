@@ -43,7 +43,13 @@ const FLIGHTS = [
 const sky = fakeBackend({ lat: 51.47, lon: -0.45 });
 const complaints = jest.spyOn(console, 'error');
 const byId = (id) => screen.getByTestId(id, { includeHiddenElements: true });
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** In short steps: React takes many ticks in one `act` for an endless loop. */
+async function pass(ms) {
+  for (let leftMs = ms; leftMs > 0; leftMs -= 500) {
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(500, leftMs)));
+  }
+}
 
 async function press(id) {
   fireEvent.press(byId(id));
@@ -73,6 +79,7 @@ beforeAll(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
 beforeEach(() => {
   applyNativeStyles();
+  complaints.mockClear();
   store.reset();
   sky.setFlights(FLIGHTS);
   usePreferences.reset();
