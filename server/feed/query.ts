@@ -7,7 +7,7 @@ import { FeedFormatError, parseFeedGently } from './parse';
 import type { Board, FeedSettings, Picture } from './types';
 
 /** Just under a phone's 5 s, so that a lone phone finds the turn free. */
-export const BASE_GAP_MS = 4950;
+const BASE_GAP_MS = 4950;
 const MAX_GAP_MS = 60_000;
 const GAP_KEPT_ON_SUCCESS = 0.75;
 const REFUSALS = new Set([403, 429]);

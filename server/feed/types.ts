@@ -3,7 +3,7 @@ import type { Centre } from './coverage';
 import type { FeedAnswer } from './parse';
 
 /** One successful query. Its times are on our clock. */
-export interface Shot {
+interface Shot {
   readonly centre: Centre;
   readonly askedAtMs: number;
   readonly arrivedAtMs: number;

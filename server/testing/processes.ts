@@ -4,7 +4,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { valkeyServerPath } from '../../scripts/valkey';
 
 /** A port that fetch refuses to dial, so no test or benchmark can reach a real service. */
-export const NOWHERE = 'http://127.0.0.1:9';
+const NOWHERE = 'http://127.0.0.1:9';
 export const OFFLINE_ENV = {
   PORT: '0',
   HOST: '127.0.0.1',

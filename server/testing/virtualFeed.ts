@@ -5,7 +5,7 @@ import { pause } from '../upstream/pacer';
 import { feedText, ROW } from './feedServer';
 
 export const LONDON = { lat: 51.5, lon: -0.5, radiusNm: 54 };
-export const AREA_URL = 'http://feed.test/{lat}/{lon}/{radiusNm}';
+const AREA_URL = 'http://feed.test/{lat}/{lon}/{radiusNm}';
 
 export function useVirtualClock() {
   beforeEach(() => {

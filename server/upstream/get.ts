@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
 
-export interface GetOptions {
+interface GetOptions {
   /** For the whole exchange, body included. */
   readonly timeoutMs: number;
   /** Of the body after decompression. */
@@ -9,7 +9,7 @@ export interface GetOptions {
   readonly headers?: Readonly<Record<string, string>>;
 }
 
-export interface UpstreamAnswer {
+interface UpstreamAnswer {
   readonly status: number;
   readonly headers: Headers;
   readonly text: string;
@@ -18,7 +18,7 @@ export interface UpstreamAnswer {
 export type Get = (url: string, options: GetOptions) => Promise<UpstreamAnswer>;
 
 /** No whole answer came. The message never holds the address, so it can be logged. */
-export class UpstreamError extends Error {}
+class UpstreamError extends Error {}
 
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
