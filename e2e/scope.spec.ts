@@ -78,7 +78,7 @@ test('taps focus a blip, and step through a cluster', async ({ page, app }) => {
   await expect(card(page)).toContainText('BA 300');
 });
 
-test('a pinch changes the stretch, and a knob resets it', async ({
+test('a pinch or Ctrl and the wheel change the stretch, and a knob resets it', async ({
   page,
   app,
 }) => {
@@ -111,6 +111,13 @@ test('a pinch changes the stretch, and a knob resets it', async ({
   await part(page, 'reset-zoom').tap();
   await expect.poll(() => offsetOf(page, 'observer')).toEqual(before);
   await expect(part(page, 'reset-zoom')).toBeHidden();
+
+  await page.mouse.move(x, y);
+  await page.keyboard.down('Control');
+  await page.mouse.wheel(0, 100);
+  await expect
+    .poll(async () => (await offsetOf(page, 'observer')).y)
+    .toBeLessThan(before.y - 5);
 });
 
 test('case 12: facing east, an aircraft to the north is on the left and labels stay upright', async ({

@@ -1,4 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import {
+  type Dispatch,
+  memo,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -6,6 +11,7 @@ import type { Dial } from '../dial';
 import type { DrawLoop } from '../drawLoop';
 import { useScopeGesture } from '../useScopeGesture';
 import { useTurn } from '../useTurn';
+import { useWheelZoom } from '../useWheelZoom';
 import { Bezel } from './Bezel';
 import { Face } from './Face';
 import { Pin } from './Pin';
@@ -19,7 +25,7 @@ interface InstrumentProps {
   readonly hasCompass: boolean;
   readonly isSweeping: boolean;
   readonly onPick: (icao24: string) => void;
-  readonly onZoom: (zoom: number) => void;
+  readonly onZoom: Dispatch<SetStateAction<number>>;
 }
 
 export const Instrument = memo(function Instrument({
@@ -39,9 +45,11 @@ export const Instrument = memo(function Instrument({
     onPick,
     onZoom,
   });
+  const wheel = useWheelZoom(onZoom);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={wheel}
         aria-hidden
         collapsable={false}
         testID="scope-dial"

@@ -53,7 +53,10 @@ export const Sweep = memo(function Sweep({
           />
         ))}
         <Path
-          d={linePath([polar(WIDTH_DEG, 0), polar(WIDTH_DEG, radiusPt)])}
+          d={linePath([
+            polar(WIDTH_DEG, radiusPt / 20),
+            polar(WIDTH_DEG, radiusPt),
+          ])}
           stroke={beacon}
           strokeOpacity={0.7}
           strokeWidth={1.5}

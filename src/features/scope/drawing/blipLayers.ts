@@ -33,7 +33,9 @@ function bodyPath(blip: Blip): string {
   if (shape === 'unknown' && pointingDeg === null) {
     return circlePath(blip, sizePt * 0.4);
   }
-  return outlinePath(SILHOUETTES[shape], blip, pointingDeg ?? 0, sizePt);
+  // A frame is sized for a heavy, so the rest grow to fill it.
+  const fill = member.standing === 'ordinary' || shape === 'heavy' ? 1 : 1.12;
+  return outlinePath(SILHOUETTES[shape], blip, pointingDeg ?? 0, sizePt * fill);
 }
 
 function paintOf(blip: Blip): string {

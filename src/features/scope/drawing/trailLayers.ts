@@ -30,7 +30,7 @@ export function trailLayers({ trails, input }: Plot): Layer[] {
       d: own ? stretch(own.points, tone) : '',
       stroke: own && hueOf(own.blip),
       widthPt: 2.4 * markScale,
-      opacity: 0.7 * strength,
+      opacity: 0.75 * strength ** 0.6,
     },
   ]);
 }

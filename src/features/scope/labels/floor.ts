@@ -6,7 +6,7 @@ import type { Point } from '../types';
 import { type DriftOf, drifts } from './drift';
 import type { Room } from './room';
 
-export interface Clutter {
+interface Clutter {
   readonly room: Room;
   readonly cost: number;
 }
@@ -18,6 +18,8 @@ export interface Floor {
   readonly driftOf: DriftOf;
   /** Never covered: the focus, the observer, compass points, seated labels. */
   readonly taken: Room[];
+  /** The long leaders of seated labels. */
+  readonly stems: Room[];
   /** Where the labels still to be seated were last, by key. */
   readonly claims: Map<string, Room>;
   /** Covered only for want of better. */
@@ -71,6 +73,7 @@ export function floorOf(plot: Plot, upDeg: number): Floor {
       room: disc(blip, blip.radiusPt * 0.85),
       cost: blip.member.standing === 'ordinary' ? COSTS.blip : COSTS.notable,
     })),
+    { room: disc(observer, OBSERVER_DOT_PT * markScale - 1), cost: COSTS.blip },
     ...lineDots(plot).map((at) => ({ room: disc(at, 2), cost: COSTS.line })),
     ...(course?.closest
       ? [{ room: disc(course.closest, 4 * markScale), cost: COSTS.closest }]
@@ -81,6 +84,7 @@ export function floorOf(plot: Plot, upDeg: number): Floor {
     onScreen,
     driftOf: drifts(plot, onScreen),
     taken,
+    stems: [],
     claims: new Map(),
     clutter: () => {
       clutter ??= gather();

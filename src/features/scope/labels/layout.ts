@@ -79,6 +79,7 @@ export function nextLayout(
     if (label) {
       labels.push(label);
       floor.taken.push(label.room);
+      if (label.stem) floor.stems.push(label.stem);
     }
     return label !== null;
   };

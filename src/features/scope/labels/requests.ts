@@ -27,6 +27,7 @@ export interface Seat {
     readonly bearingDeg: number;
     readonly fromPt: number;
     readonly toPt: number;
+    readonly isLong: boolean;
   } | null;
   /** How much worse than the best seat this one reads. */
   readonly cost: number;
@@ -78,7 +79,7 @@ function around(
       leader:
         voice === 'observer' && tier === 0
           ? null
-          : { bearingDeg, fromPt: radiusPt, toPt },
+          : { bearingDeg, fromPt: radiusPt, toPt, isLong: tier > 0 },
       cost: side * 0.02 + tier ** 2 * 0.6,
     };
   };

@@ -9,7 +9,7 @@ export interface Room extends Point {
   readonly anchor: Point;
 }
 
-export const STILL: Point = { x: 0, y: 0 };
+const STILL: Point = { x: 0, y: 0 };
 
 /** Whether two rooms come within `gapPt`, once each has drifted so far. */
 export function touches(

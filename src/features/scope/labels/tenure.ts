@@ -1,7 +1,8 @@
 import { signedDeg } from '../../../shared/geo/angles';
+import { bestSeat, coverCost } from './bestSeat';
 import { type Floor, HIDING_COST } from './floor';
 import type { Request } from './requests';
-import { bestSeat, coverCost, fits, type Label, labelAt } from './seating';
+import { fits, type Label, labelAt } from './seating';
 
 /** What a label remembers between frames, shown or not. */
 export interface Tenure {

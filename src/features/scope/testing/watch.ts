@@ -7,7 +7,7 @@ import { createScript } from '../../../../server/standin/script';
 import { dialOf } from '../dial';
 import { nextFrame } from '../frame';
 
-export const HEATHROW = { lat: 51.47, lon: -0.45, altM: 0 };
+const HEATHROW = { lat: 51.47, lon: -0.45, altM: 0 };
 export const START_MS = Date.UTC(2026, 0, 1);
 
 /** A 390 pt screen less its margins. */
