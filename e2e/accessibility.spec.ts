@@ -11,7 +11,7 @@ const SCREENS = [
   { name: 'an idle Sky', flights: [], shows: 'sky-idle' },
   { name: 'an emergency', flights: EMERGENCY, shows: 'banner-emergency' },
   { name: 'an outage', failure: 503, shows: 'sky-down' },
-  ...['/settings', '/location', '/pro', '/privacy', '/article?type=A320'].map(
+  ...['/settings', '/location', '/pro', '/privacy', '/airframe?type=A320'].map(
     (path) => ({ name: path, path, shows: 'sheet-close' }),
   ),
 ];

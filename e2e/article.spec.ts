@@ -39,7 +39,7 @@ test('a failure offers Retry, and only a 404 says there is no article', async ({
   const missing = page.getByText('No article for this type');
   const retry = page.getByRole('button', { name: 'Retry' });
   app.standIn.fail(503, 'article');
-  await app.open({ path: '/article?type=A320' });
+  await app.open({ path: '/airframe?type=A320' });
   await expect(retry).toBeVisible();
   await expect(missing).toBeHidden();
   app.standIn.fail(null);
@@ -47,9 +47,7 @@ test('a failure offers Retry, and only a 404 says there is no article', async ({
   await expect(page.getByTestId('article-extract')).toBeVisible();
 
   await page.route(`${app.standIn.url}/article?*`, (route) =>
-    route.request().isNavigationRequest()
-      ? route.continue()
-      : route.fulfill({ status: 404 }),
+    route.fulfill({ status: 404 }),
   );
   await page.reload();
   await expect(missing).toBeVisible();
@@ -60,7 +58,7 @@ test('the full article opens in a new tab', async ({ page, context, app }) => {
   await context.route('https://en.wikipedia.org/**', (route) =>
     route.fulfill({ body: 'The whole article' }),
   );
-  await app.open({ path: '/article?type=A320' });
+  await app.open({ path: '/airframe?type=A320' });
   const opening = context.waitForEvent('page');
   await page.getByRole('button', { name: 'Read the full article' }).click();
   await expect(await opening).toHaveURL(

@@ -66,10 +66,10 @@ test('an emergency closes the article to show itself', async ({
 }) => {
   await app.open();
   await page.getByTestId('aircraft-type').click();
-  await expect(page).toHaveURL(/article/);
+  await expect(page).toHaveURL(/airframe/);
   app.standIn.amend('400003', { squawk: '7600' });
   await app.advance(5);
-  await expect(page).not.toHaveURL(/article/);
+  await expect(page).not.toHaveURL(/airframe/);
   await expect(card).toContainText('KL 643');
 });
 
@@ -132,7 +132,7 @@ test('the card follows a drag, which does not press what it began on', async ({
   await expect.poll(async () => (await card.boundingBox()).x).toBeLessThan(-60);
   await page.mouse.up();
   await expect(card).toContainText('LH 400');
-  await expect(page).not.toHaveURL(/article/);
+  await expect(page).not.toHaveURL(/airframe/);
 });
 
 test('a low arrival under a cruiser is offered as the closer one', async ({

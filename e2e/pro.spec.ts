@@ -40,7 +40,7 @@ test('check 5: the first route is free, and the next is locked', async ({
   const route = page.getByTestId('route-card');
   const cardHeight = async () =>
     (await page.getByTestId('focus-card').boundingBox()).height;
-  await expect(route).toContainText(/LHR.*Heathrow.*JFK.*Kennedy/);
+  await expect(route).toContainText(/LHR.*JFK.*Heathrow.*Kennedy/);
   await expect
     .poll(() => stored(page, 'freebies'))
     .toEqual({ freeRouteUsed: true });

@@ -80,7 +80,7 @@ test.describe('with Pro', () => {
     const { height } = await card.boundingBox();
     app.standIn.fail(null);
     await app.advance(21);
-    await expect(card).toContainText(/JFK.*Kennedy.*LHR.*Heathrow/);
+    await expect(card).toContainText(/JFK.*LHR.*Kennedy.*Heathrow/);
     expect((await card.boundingBox()).height).toBe(height);
     await app.advance(45);
     expect(routeRequests(app)).toHaveLength(2);

@@ -4,7 +4,6 @@ import { typeByCode } from '../../src/features/identity/aircraftTypes';
 import type { AircraftType } from '../../src/features/identity/types';
 import type { Article } from '../../src/shared/api/article';
 import { Refusal, readQuery } from '../http/refusal';
-import { isScreenRequest } from '../http/web';
 
 /** Null: the type has no article. */
 export type ArticleSource = (type: AircraftType) => Promise<Article | null>;
@@ -23,12 +22,7 @@ export function serveArticles(
   app: FastifyInstance,
   source: ArticleSource,
 ): void {
-  app.get('/article', async (request, reply) => {
-    // The web app's sheet has this address too, and a reload must get the app.
-    if (isScreenRequest(request.url, request.headers.accept)) {
-      return reply.callNotFound();
-    }
-    reply.header('cache-control', 'no-store');
+  app.get('/article', async (request) => {
     const type = typeByCode(readQuery(querySchema, request.query).type);
     const article = type && (await source(type));
     if (!article) throw new Refusal(404, 'There is no article for this type.');

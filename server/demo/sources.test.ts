@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { typeByCode } from '../../src/features/identity/aircraftTypes';
 import { identify } from '../../src/features/identity/identify';
 import { pickLeg } from '../../src/features/routes/leg';
 import type { Reach } from '../../src/features/settings/preferences';
@@ -153,7 +154,11 @@ test('the same time and place give the same sky', async () => {
   );
 });
 
-test('every hub has a known airline', () => {
+test('every hub has a known airline and known types', () => {
+  const fleets = HUBS.flatMap((hub) =>
+    [hub.shortHaul, hub.longHaul ?? []].flat(),
+  );
+  expect(fleets.filter((code) => !typeByCode(code))).toEqual([]);
   const blank = {
     icao24: 'de0000',
     registration: null,

@@ -4,7 +4,7 @@ import { useSky } from './useSky';
 
 /** A new emergency closes the article, which would hide its banner. */
 export function useArticleGivesWay(): void {
-  const isOpen = usePathname() === '/article';
+  const isOpen = usePathname() === '/airframe';
   useEffect(() => {
     if (!isOpen) return;
     return useSky.subscribe((sky, before) => {

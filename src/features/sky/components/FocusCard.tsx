@@ -28,7 +28,7 @@ export function FocusCard({ sighting, density }: FocusCardProps): ReactElement {
         sentence={cardSentence(identity, sighting)}
         density={density}
       />
-      <GatedRoute sighting={sighting} isCompact={density === 'compact'} />
+      <GatedRoute sighting={sighting} size={density} />
       <LookCue sighting={sighting} density={density} />
     </Panel>
   );

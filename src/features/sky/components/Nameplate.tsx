@@ -74,7 +74,7 @@ export const Nameplate = memo(function Nameplate({
           aria-label={articleHint(type.name)}
           className="-my-3 py-3"
           onPress={() =>
-            router.push({ pathname: '/article', params: { type: type.code } })
+            router.push({ pathname: '/airframe', params: { type: type.code } })
           }
           testID="aircraft-type"
         >

@@ -5,7 +5,8 @@ import { Press } from '../../../shared/components/Press';
 import { identify } from '../../identity/identify';
 import { useEntitlement } from '../../pro/useEntitlement';
 import { openPaywall } from '../../pro/usePaywall';
-import { Pair, RouteLine } from '../../routes/components/RouteLine';
+import { Pair, type RouteSize } from '../../routes/components/Pair';
+import { RouteLine } from '../../routes/components/RouteLine';
 import { useRoute } from '../../routes/useRoute';
 import type { Sighting } from '../../visibility/types';
 import { useFreeRoute } from './freeRoute';
@@ -13,13 +14,10 @@ import { LOCKED_ROUTE } from './wording';
 
 interface GatedRouteProps {
   readonly sighting: Sighting;
-  readonly isCompact: boolean;
+  readonly size: RouteSize;
 }
 
-export function GatedRoute({
-  sighting,
-  isCompact,
-}: GatedRouteProps): ReactElement {
+export function GatedRoute({ sighting, size }: GatedRouteProps): ReactElement {
   const { pro } = useEntitlement();
   const isWithheld = useFreeRoute(
     ({ isSpent, holder }) => isSpent && holder !== sighting.icao24,
@@ -28,16 +26,16 @@ export function GatedRoute({
   const isFlight = identify(sighting.track.aircraft).routeCallsign !== null;
   const isLocked = !pro && isWithheld && isFlight;
   const route = useRoute(isLocked ? null : sighting);
-  if (!isLocked) return <RouteLine state={route} isCompact={isCompact} />;
+  if (!isLocked) return <RouteLine state={route} size={size} />;
   return (
     // The compact row is 36 pt, so its 44 pt target overhangs by 4 each way.
     <Press
-      className={isCompact ? '-my-1' : ''}
+      className={size === 'compact' ? '-my-1' : ''}
       onPress={openPaywall}
       testID="route-card"
     >
       <View className="flex-row items-center gap-3">
-        <Pair lines={LOCKED_ROUTE} isCompact={isCompact} isMuted />
+        <Pair lines={LOCKED_ROUTE} size={size} />
         <Glyph name="lock" hue="hero-pencil" />
       </View>
     </Press>

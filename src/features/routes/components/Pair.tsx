@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Words } from '../../../shared/components/Words';
+
+/** Font size and line height: the rows are 36, 44 and 60 pt tall. */
+const SIZES = {
+  compact: { main: [14, 20], detail: [12, 16] },
+  regular: { main: [18, 24], detail: [14, 20] },
+  grand: { main: [27, 34], detail: [19, 26] },
+} as const;
+
+const MAX_TEXT_SCALE = 1.4;
+
+export type RouteSize = keyof typeof SIZES;
+
+interface LineProps {
+  readonly size: RouteSize;
+  readonly part: 'main' | 'detail';
+  readonly isMuted?: boolean;
+  readonly children: string;
+}
+
+/** Every state is one main line over one detail, so the card keeps its height. */
+export function Line({
+  size,
+  part,
+  isMuted = part === 'detail',
+  children,
+}: LineProps): ReactElement {
+  const [fontSize, lineHeight] = SIZES[size][part];
+  return (
+    <Words
+      size={part === 'main' ? 'heading' : 'note'}
+      hue={isMuted ? 'hero-pencil' : 'hero-print'}
+      className="shrink"
+      style={{ fontSize, lineHeight }}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    >
+      {children}
+    </Words>
+  );
+}
+
+interface PairProps {
+  readonly lines: readonly [main: string, detail: string];
+  readonly size: RouteSize;
+}
+
+/** Words in place of a route. */
+export function Pair({ lines: [main, detail], size }: PairProps): ReactElement {
+  return (
+    <View className="flex-1">
+      <Line size={size} part="main" isMuted>
+        {main}
+      </Line>
+      <Line size={size} part="detail">
+        {detail}
+      </Line>
+    </View>
+  );
+}
