@@ -97,9 +97,14 @@ describe.each([...SETTLED, ...REMOTE])('from %s', (_, lat, lon) => {
     expect(new Set(seen.map(({ operator }) => operator))).toEqual(
       new Set([null, 'Police']),
     );
-    expect(new Set(seen.map(({ shape }) => shape))).toEqual(
-      new Set(['airliner', 'heavy', 'bizjet', 'light', 'helicopter', 'glider']),
-    );
+    expect([...new Set(seen.map(({ type }) => type?.class))].sort()).toEqual([
+      'airliner',
+      'bizjet',
+      'glider',
+      'helicopter',
+      'light',
+      'transport',
+    ]);
   });
 });
 

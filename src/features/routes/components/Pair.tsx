@@ -17,6 +17,7 @@ interface LineProps {
   readonly size: RouteSize;
   readonly part: 'main' | 'detail';
   readonly isMuted?: boolean;
+  readonly className?: string;
   readonly children: string;
 }
 
@@ -25,6 +26,7 @@ export function Line({
   size,
   part,
   isMuted = part === 'detail',
+  className,
   children,
 }: LineProps): ReactElement {
   const [fontSize, lineHeight] = SIZES[size][part];
@@ -32,7 +34,7 @@ export function Line({
     <Words
       size={part === 'main' ? 'heading' : 'note'}
       hue={isMuted ? 'hero-pencil' : 'hero-print'}
-      className="shrink"
+      className={className}
       style={{ fontSize, lineHeight }}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}

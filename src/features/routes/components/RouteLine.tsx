@@ -7,6 +7,11 @@ import { Line, Pair, type RouteSize } from './Pair';
 
 const RULE = <View className="h-px flex-1 bg-hero-pencil opacity-40" />;
 
+/** The shorter name stays whole, up to half the line; the longer has the rest. */
+function share(name: string, other: string): string {
+  return name.length < other.length ? 'max-w-[50%] shrink-0' : 'shrink';
+}
+
 interface RouteLineProps {
   readonly state: RouteState;
   readonly size: RouteSize;
@@ -22,6 +27,8 @@ export function RouteLine({ state, size }: RouteLineProps): ReactElement {
     );
   }
   const { origin, destination } = state;
+  const from = shortName(origin);
+  const to = shortName(destination);
   return (
     <View
       testID="route-card"
@@ -41,11 +48,11 @@ export function RouteLine({ state, size }: RouteLineProps): ReactElement {
         </Line>
       </View>
       <View className="flex-row justify-between gap-4">
-        <Line size={size} part="detail">
-          {shortName(origin)}
+        <Line size={size} part="detail" className={share(from, to)}>
+          {from}
         </Line>
-        <Line size={size} part="detail">
-          {shortName(destination)}
+        <Line size={size} part="detail" className={share(to, from)}>
+          {to}
         </Line>
       </View>
     </View>
