@@ -14,6 +14,8 @@ export interface DrawLoop {
 
 /** A turning dial lays out its labels no more often than this. */
 const RELAYOUT_MS = 120;
+/** A new focus reaches the card two frames before the scope starts to glide. */
+const CARD_FIRST_MS = 32;
 
 /** No timer runs while nothing moves. */
 export function createDrawLoop(): DrawLoop {
@@ -39,7 +41,10 @@ export function createDrawLoop(): DrawLoop {
       wakeAt(frame.dueMs);
     }
     onTurn = () => wakeAt(skyNowMs() + RELAYOUT_MS);
-    draw();
+    const isNewFocus =
+      last && last.plot.input.focused?.icao24 !== input.focused?.icao24;
+    if (isNewFocus) wakeAt(skyNowMs() + CARD_FIRST_MS);
+    else draw();
     return () => {
       onTurn = null;
       clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Units } from '../../../shared/units';
 import { isTappable } from '../touch';
@@ -54,13 +54,11 @@ function isSameNews(a: SpokenListProps, b: SpokenListProps): boolean {
 }
 
 /** Clear bands behind the dial: VoiceOver skips views without size or opacity. */
-export const SpokenList = memo(function SpokenList({
-  inView,
-  marks,
-  focused,
-  units,
-  onPick,
-}: SpokenListProps): ReactElement {
+export const SpokenList = memo(function SpokenList(
+  props: SpokenListProps,
+): ReactElement {
+  // Deferred, so that the card answers a tap first.
+  const { inView, marks, focused, units, onPick } = useDeferredValue(props);
   const listed = [...inView.slice(0, MOST_ROWS), ...marks.slice(0, MOST_ROWS)];
   const unlisted = inView.length - MOST_ROWS;
   return (
