@@ -20,7 +20,12 @@ export default {
     colors: Object.fromEntries(
       Object.keys(PALETTES.light).map((hue) => [hue, `var(--${hue})`]),
     ),
-    fontFamily: TYPEFACES,
+    fontFamily: Object.fromEntries(
+      Object.entries(TYPEFACES).map(([weight, name]) => [
+        weight,
+        [name, 'sans-serif'],
+      ]),
+    ),
     extend: { borderRadius: { panel: '32px', field: '20px' } },
   },
   plugins: [

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useObserverService } from '../src/features/observer/useObserverService';
 import { useProServices } from '../src/features/sky/pro/useProServices';
-import { useStorageReady } from '../src/features/sky/pro/useStorageReady';
+import { useStorageReady } from '../src/features/sky/records/useStorageReady';
 import { startCrashReports } from '../src/shared/crash/reports';
 import { usePalette } from '../src/shared/design/usePalette';
 import { useTypefaces } from '../src/shared/design/useTypefaces';
 
-export { SkyCrashScreen as ErrorBoundary } from '../src/features/sky/pro/SkyCrashScreen';
+export { SkyCrashScreen as ErrorBoundary } from '../src/features/sky/components/SkyCrashScreen';
 
 startCrashReports();
 
@@ -37,6 +37,7 @@ function Screens(): ReactElement {
             presentation: 'formSheet',
             sheetGrabberVisible: true,
             sheetCornerRadius: 32,
+            webModalStyle: { width: 560, height: 760 },
           }),
         })}
       />

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Words, type WordsProps } from './Words';
 
-interface FitWordsProps extends Pick<WordsProps, 'size' | 'hue'> {
+interface FitWordsProps extends Pick<WordsProps, 'size' | 'hue' | 'role'> {
   readonly children: string;
   readonly maxPt: number;
   /** Set after the words, and given this much room. */
@@ -12,12 +12,23 @@ interface FitWordsProps extends Pick<WordsProps, 'size' | 'hue'> {
 const SMALLEST_PT = 13;
 const MAX_FONT_SCALE = 1.6;
 
-/** Inter's widths, a little generous. The web cannot shrink text to fit. */
-function widthEm(text: string, isBlack: boolean): number {
-  const wide = text.match(/[A-Z\dmw]/g)?.length ?? 0;
-  const narrow = text.match(/[ .,'’()filjrt]/g)?.length ?? 0;
-  const em = wide * 0.7 + narrow * 0.33 + (text.length - wide - narrow) * 0.59;
-  return isBlack ? em * 1.06 : em;
+/** Inter SemiBold's widths, rounded up. The web cannot shrink text to fit. */
+const WIDTHS_EM: readonly (readonly [RegExp, number])[] = [
+  [/[MWmw]/, 0.95],
+  [/[ .,:'’Iijl]/, 0.28],
+  [/[frt()°-]/, 0.41],
+  [/[A-Z]/, 0.73],
+  [/\d/, 0.65],
+];
+const USUAL_EM = 0.61;
+const BLACK_SHARE = 1.06;
+
+function widthEm(text: string): number {
+  let em = 0;
+  for (const letter of text) {
+    em += WIDTHS_EM.find(([letters]) => letters.test(letter))?.[1] ?? USUAL_EM;
+  }
+  return em;
 }
 
 /** One line of constant height that shrinks to its width, then wraps. */
@@ -25,13 +36,13 @@ export function FitWords({
   children,
   maxPt,
   trailer,
-  size,
-  hue,
+  ...words
 }: FitWordsProps): ReactElement {
   const [widthPt, setWidthPt] = useState(Infinity);
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const roomPt = widthPt - (trailer?.widthPt ?? 0);
-  const fitPt = roomPt / widthEm(children, size === 'title');
+  const em = useMemo(() => widthEm(children), [children]);
+  const fitPt = roomPt / em / (words.size === 'title' ? BLACK_SHARE : 1);
   const fontSize = Math.max(SMALLEST_PT, Math.min(maxPt * scale, fitPt));
   return (
     <View
@@ -40,8 +51,7 @@ export function FitWords({
       onLayout={(event) => setWidthPt(event.nativeEvent.layout.width)}
     >
       <Words
-        size={size}
-        hue={hue}
+        {...words}
         allowFontScaling={false}
         className="shrink"
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}

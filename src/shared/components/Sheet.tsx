@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FitWords } from './FitWords';
 import { Frost } from './Frost';
 import { Pill } from './Pill';
-import { Words } from './Words';
 
 interface SheetProps {
   readonly title: string;
@@ -35,10 +35,16 @@ export function Sheet({ title, children }: SheetProps): ReactElement {
     >
       <View ref={(view) => nameDialog(view, title)}>
         <Frost />
+        {/* iOS draws its own grabber. */}
+        {Platform.OS !== 'ios' && (
+          <View className="absolute top-2 h-[5px] w-9 self-center rounded-full bg-stale" />
+        )}
         <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center pt-5 pr-4 pb-2 pl-9">
-          <Words role="heading" size="title" className="flex-1">
-            {title}
-          </Words>
+          <View className="flex-1">
+            <FitWords role="heading" size="title" maxPt={32}>
+              {title}
+            </FitWords>
+          </View>
           <Pill
             label="Close"
             glyph="close"
