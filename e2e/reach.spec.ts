@@ -51,7 +51,7 @@ test('an empty sky names the next arrival, and later the one just passed', async
   ]);
   await app.open({ settings: { reach: 'overhead' } });
   await expect(page.getByTestId('sky-idle')).toContainText(
-    /BA 117, from the east in \d+ s/,
+    /Next: BA 117, 777.*From the east in \d+ s/,
   );
   await app.advance(22);
   await expect(page.getByTestId('look-cue')).toContainText(

@@ -22,7 +22,7 @@ export const SCENES = {
     settings: { manualLocation: null },
     opens: 'gate-manual',
   },
-  busy: { atS: busy },
+  busy: { atS: busy + 30 },
   inbound: { atS: militaryInbound },
   far: {
     atS: militaryOverhead,

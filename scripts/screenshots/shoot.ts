@@ -40,6 +40,7 @@ export async function shoot(
     },
   ]);
   await page.goto(url, { waitUntil: 'networkidle' });
+  await page.waitForTimeout(SETTLE_MS);
   await scene.before?.(page);
   for (let second = 0; second < RUN_UP_S; second++) {
     offsetMs += 1000;

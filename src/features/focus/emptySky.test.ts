@@ -11,7 +11,7 @@ import {
 } from './wording';
 
 const why = (...args) => idleOf(scene(...args).sky).why;
-const line = (...args) => emptySkyLine(why(...args), 'BA 117');
+const line = (...args) => emptySkyLine(why(...args));
 const east = (trackDeg) => ({
   ...seenAt(6, 20_000),
   groundSpeedKt: 250,
@@ -19,9 +19,7 @@ const east = (trackDeg) => ({
 });
 
 test('an empty sky names the next arrival before all else', () => {
-  expect(line({ a: east(270), b: seenAt(3) })).toBe(
-    'Next: BA 117, from the east in 40 s',
-  );
+  expect(line({ a: east(270), b: seenAt(3) })).toBe('From the east in 40 s');
 });
 
 test('or counts what is hidden, low or far, with the preset that would help', () => {

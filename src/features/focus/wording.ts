@@ -50,20 +50,27 @@ export function closerLine(name: string, look: Look): string {
   return `Closer: ${name}, ${whereInSky(look)}`;
 }
 
+function named(name: string, typeName: string | null): string {
+  return typeName ? `${name}, ${typeName}` : name;
+}
+
 /** "Just passed: BA 117, Boeing 777". */
 export function justPassedLine(name: string, typeName: string | null): string {
-  return `Just passed: ${typeName ? `${name}, ${typeName}` : name}`;
+  return `Just passed: ${named(name, typeName)}`;
 }
 
 function counted(count: number): string {
   return `${count} aircraft ${count === 1 ? 'is' : 'are'}`;
 }
 
-/** `name` is that of the arriving aircraft, and is used for no other kind. */
-export function emptySkyLine(sky: EmptySky, name: string): string {
+export function nextLine(name: string, typeName: string | null): string {
+  return `Next: ${named(name, typeName)}`;
+}
+
+export function emptySkyLine(sky: EmptySky): string {
   switch (sky.kind) {
     case 'arrival':
-      return `Next: ${name}, from the ${directionOf(sky.bearingDeg)} in ${roughDuration(sky.inS)}`;
+      return `From the ${directionOf(sky.bearingDeg)} in ${roughDuration(sky.inS)}`;
     case 'blocked':
       return `${counted(sky.count)} hidden by My view`;
     case 'low':

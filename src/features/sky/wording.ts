@@ -12,11 +12,13 @@ export const SKY = {
   previous: 'Previous aircraft',
   next: 'Next aircraft',
   unknownType: 'Unknown type',
-  clear: 'Your sky is clear',
+  clear: 'Nothing in view',
   moment: 'One moment',
   starting: 'Scanning your sky',
   startingLine: 'Asking for the aircraft around you.',
   retrying: 'Still trying',
+  noAddress:
+    'This build was made without EXPO_PUBLIC_API_URL, the server’s address.',
   tryDemo: 'Try the demo',
   leaveDemo: 'Leave the demo',
   editMyView: 'Change My view',
@@ -68,3 +70,8 @@ export function cardSentence(
 }
 
 export const LAST_POSITION = 'From its last known position';
+
+export const LOCKED_ROUTE = [
+  'Route locked',
+  'See where it is going with Pro',
+] as const;

@@ -1,5 +1,11 @@
 import { directionOf } from '../../shared/geo/angles';
-import { showDuration } from '../../shared/units';
+import {
+  inline,
+  showDistance,
+  showDuration,
+  type Units,
+} from '../../shared/units';
+import type { Limits } from './reach';
 import type { Look, Pass } from './types';
 
 const STRAIGHT_UP_ABOVE_DEG = 80;
@@ -47,4 +53,10 @@ export function passLine({ peak, leavesInS }: Pass): string {
   if (leavesInS === null) return 'Staying in view';
   if (leavesInS <= 1) return 'At the edge of view';
   return `Leaves view in ${roughDuration(leavesInS)}`;
+}
+
+export function limitsLine(limits: Limits, units: Units): string {
+  const { value, unit } = showDistance(limits.maxDistanceM, units);
+  const range = inline({ value: value.replace(/\.0$/, ''), unit });
+  return `${limits.minElevationDeg}° or more above the horizon, within ${range}`;
 }

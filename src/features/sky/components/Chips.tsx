@@ -9,10 +9,10 @@ import { identify } from '../../identity/identify';
 import { ApproximateChip } from '../../observer/components/ApproximateChip';
 import { usePreferences } from '../../settings/usePreferences';
 import { MyViewChip } from '../../visibility/components/MyViewChip';
-import { AlertChip } from '../pro/AlertChip';
 import type { SkyState } from '../types';
 import { sendToSky } from '../useSky';
 import { SKY } from '../wording';
+import { AlertChip } from './AlertChip';
 
 interface ChipsProps {
   readonly sky: SkyState;

@@ -3,9 +3,9 @@ import { Panel } from '../../../shared/components/Panel';
 import { identify } from '../../identity/identify';
 import type { Sighting } from '../../visibility/types';
 import type { Density } from '../layout';
-import { GatedRoute } from '../pro/GatedRoute';
 import { cardSentence } from '../wording';
 import { SIZES } from './density';
+import { GatedRoute } from './GatedRoute';
 import { LookCue } from './LookCue';
 import { Nameplate } from './Nameplate';
 

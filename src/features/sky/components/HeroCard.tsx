@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useDemoChoice } from '../../../shared/api/backend';
+import { backendAddress, useDemoChoice } from '../../../shared/api/backend';
 import { Pill } from '../../../shared/components/Pill';
 import type { Density } from '../layout';
 import type { Idle } from '../outlook';
@@ -35,7 +35,9 @@ export function HeroCard({ sky, idle, density }: HeroCardProps): ReactElement {
     <EmptyCard
       eyebrow={SKY.retrying}
       title={FAULTS[health.fault].title}
-      line={FAULTS[health.fault].why}
+      line={
+        backendAddress() === null ? SKY.noAddress : FAULTS[health.fault].why
+      }
       density={density}
       testID="sky-down"
     >

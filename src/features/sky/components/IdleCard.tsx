@@ -2,44 +2,67 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pill } from '../../../shared/components/Pill';
 import type { EmptySky } from '../../focus/types';
-import { emptySkyLine, IDLE_TITLE, widenLabel } from '../../focus/wording';
+import {
+  emptySkyLine,
+  IDLE_TITLE,
+  nextLine,
+  widenLabel,
+} from '../../focus/wording';
 import { identify } from '../../identity/identify';
 import { usePreferences } from '../../settings/usePreferences';
 import type { Density } from '../layout';
 import { SKY } from '../wording';
 import { EmptyCard } from './EmptyCard';
+import { Pointer } from './Pointer';
 
 interface IdleCardProps {
   readonly why: EmptySky;
   readonly density: Density;
 }
 
+function advice(why: EmptySky, density: Density): ReactElement | null {
+  if (why.kind === 'arrival') {
+    const { title, type } = identify(why.sighting.track.aircraft);
+    return (
+      <Pointer
+        bearingDeg={why.bearingDeg}
+        line={nextLine(title, type?.shortName ?? null)}
+        detail={emptySkyLine(why)}
+        density={density}
+      />
+    );
+  }
+  if (why.kind === 'blocked') {
+    return (
+      <Pill
+        look="hero"
+        label={SKY.editMyView}
+        onPress={() => router.navigate('/settings')}
+      />
+    );
+  }
+  const reach = 'widerReach' in why ? why.widerReach : null;
+  return (
+    reach && (
+      <Pill
+        look="hero"
+        label={widenLabel(reach)}
+        onPress={() => usePreferences.setState({ reach })}
+      />
+    )
+  );
+}
+
 export function IdleCard({ why, density }: IdleCardProps): ReactElement {
-  const name =
-    why.kind === 'arrival' ? identify(why.sighting.track.aircraft).title : '';
-  const wider = 'widerReach' in why ? why.widerReach : null;
   return (
     <EmptyCard
       eyebrow={SKY.clear}
       title={IDLE_TITLE}
-      line={emptySkyLine(why, name)}
+      line={why.kind === 'arrival' ? undefined : emptySkyLine(why)}
       density={density}
       testID="sky-idle"
     >
-      {wider && (
-        <Pill
-          look="hero"
-          label={widenLabel(wider)}
-          onPress={() => usePreferences.setState({ reach: wider })}
-        />
-      )}
-      {why.kind === 'blocked' && (
-        <Pill
-          look="hero"
-          label={SKY.editMyView}
-          onPress={() => router.navigate('/settings')}
-        />
-      )}
+      {advice(why, density)}
     </EmptyCard>
   );
 }

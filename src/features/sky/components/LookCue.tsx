@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { FitWords } from '../../../shared/components/FitWords';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Words } from '../../../shared/components/Words';
 import { isNearSun } from '../../visibility/sun';
@@ -15,8 +14,7 @@ import type { Density } from '../layout';
 import { passOf } from '../outlook';
 import { useSky } from '../useSky';
 import { LAST_POSITION } from '../wording';
-import { SIZES } from './density';
-import { LookArrow } from './LookArrow';
+import { Pointer } from './Pointer';
 
 interface LookCueProps {
   readonly sighting: Sighting;
@@ -28,24 +26,14 @@ export function LookCue({ sighting, density }: LookCueProps): ReactElement {
   const pass = useMemo(() => passOf(sky), [sky]);
   const isSunny =
     sky.viewpoint && isNearSun(sky.viewpoint.spot, sighting, sky.skyMs);
-  const { cuePt } = SIZES[density];
   return (
-    <View className="flex-row items-center gap-3" testID="look-cue">
-      <LookArrow
+    <View className="flex-row" testID="look-cue">
+      <Pointer
         bearingDeg={isStraightUp(sighting) ? null : sighting.bearingDeg}
-        sizePt={Math.round(cuePt * 2.2)}
-      />
-      <View className="flex-1">
-        <FitWords size="heading" hue="hero-print" maxPt={cuePt}>
-          {lookCue(sighting)}
-        </FitWords>
-        <FitWords
-          size="note"
-          hue="hero-pencil"
-          maxPt={Math.max(13, cuePt * 0.8)}
-        >
-          {pass ? passLine(pass) : LAST_POSITION}
-        </FitWords>
+        line={lookCue(sighting)}
+        detail={pass ? passLine(pass) : LAST_POSITION}
+        density={density}
+      >
         {isSunny && (
           <View className="flex-row items-center gap-1">
             <Glyph name="sun" hue="hero-print" sizePt={14} />
@@ -54,7 +42,7 @@ export function LookCue({ sighting, density }: LookCueProps): ReactElement {
             </Words>
           </View>
         )}
-      </View>
+      </Pointer>
     </View>
   );
 }

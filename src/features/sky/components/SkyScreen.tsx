@@ -49,6 +49,7 @@ export function SkyScreen(): ReactElement | null {
   const { width, height } = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layout = layoutFor(width - left - right, height - top - bottom);
+  const edgePt = layout.density === 'regular' ? 8 : 0;
   if (!viewpoint) return null;
 
   return (
@@ -65,7 +66,8 @@ export function SkyScreen(): ReactElement | null {
         contentContainerStyle={{
           flexGrow: 1,
           paddingRight: right,
-          paddingBottom: bottom,
+          paddingTop: top > 0 ? 0 : edgePt,
+          paddingBottom: Math.max(bottom, edgePt),
           paddingLeft: left,
         }}
         testID="sky"

@@ -5,6 +5,7 @@ interface Sizes {
   readonly emptyTitlePt: number;
   readonly namePt: number;
   readonly cuePt: number;
+  readonly detailPt: number;
   readonly figurePt: number;
   /** Every card is this tall, so that the scope stays put as they change. */
   readonly card: string;
@@ -15,9 +16,10 @@ interface Sizes {
 export const SIZES: Readonly<Record<Density, Sizes>> = {
   compact: {
     titlePt: 26,
-    emptyTitlePt: 24,
+    emptyTitlePt: 25,
     namePt: 16,
     cuePt: 15,
+    detailPt: 13,
     figurePt: 16,
     card: 'min-h-[176px] gap-1 px-5 py-2.5',
     readout: 'min-h-[84px] px-5 py-1.5',
@@ -28,6 +30,7 @@ export const SIZES: Readonly<Record<Density, Sizes>> = {
     emptyTitlePt: 38,
     namePt: 19,
     cuePt: 18,
+    detailPt: 14,
     figurePt: 21,
     card: 'min-h-[232px] gap-2 px-5 py-4',
     readout: 'min-h-[112px] px-5 py-2',
@@ -35,9 +38,10 @@ export const SIZES: Readonly<Record<Density, Sizes>> = {
   },
   grand: {
     titlePt: 68,
-    emptyTitlePt: 42,
+    emptyTitlePt: 44,
     namePt: 27,
     cuePt: 25,
+    detailPt: 20,
     figurePt: 32,
     card: 'min-h-[336px] gap-4 px-7 py-6',
     readout: 'min-h-[200px] px-7 py-4',

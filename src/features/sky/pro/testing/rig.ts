@@ -64,7 +64,7 @@ async function loadApp(devices, world) {
     ...(await import('../followSky')),
     ...(await import('../freeRoute')),
     ...(await import('../raiseAlerts')),
-    ...(await import('../resetRecords')),
+    ...(await import('../../records/resetRecords')),
     ...(await import('../../../alerts/useAlertRecords')),
     ...(await import('../../../always-on/keepAwake')),
     ...(await import('../../../pro/ownership')),

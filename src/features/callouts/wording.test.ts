@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { aircraftOf } from '../../../../server/feed/row';
-import { AIRLINER, launch } from './testing/rig';
+import { aircraftOf } from '../../../server/feed/row';
+import { AIRLINER, launch } from '../sky/pro/testing/rig';
 
 async function calloutFor(changes, { settings = {}, world = {}, spot } = {}) {
   const app = await launch({

@@ -9,8 +9,8 @@ import { Pair, type RouteSize } from '../../routes/components/Pair';
 import { RouteLine } from '../../routes/components/RouteLine';
 import { useRoute } from '../../routes/useRoute';
 import type { Sighting } from '../../visibility/types';
-import { useFreeRoute } from './freeRoute';
-import { LOCKED_ROUTE } from './wording';
+import { useFreeRoute } from '../pro/freeRoute';
+import { LOCKED_ROUTE } from '../wording';
 
 interface GatedRouteProps {
   readonly sighting: Sighting;

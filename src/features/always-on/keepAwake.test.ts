@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { launch } from './testing/rig';
+import { launch } from '../sky/pro/testing/rig';
 
 async function shelved(options) {
   const app = await launch({

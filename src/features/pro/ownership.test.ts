@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { HOUR_S, INBOUND, launch } from './testing/rig';
+import { HOUR_S, INBOUND, launch } from '../sky/pro/testing/rig';
 
 const WEEK_S = 7 * 24 * HOUR_S;
 

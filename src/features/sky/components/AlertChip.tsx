@@ -4,7 +4,7 @@ import { Pill } from '../../../shared/components/Pill';
 import { Words } from '../../../shared/components/Words';
 import { ALERT_WORDING, alertDetail, alertLine } from '../../alerts/wording';
 import { openPaywall } from '../../pro/usePaywall';
-import { useAlerts } from './raiseAlerts';
+import { useAlerts } from '../pro/raiseAlerts';
 
 const LINE = {
   numberOfLines: 1,
