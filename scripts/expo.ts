@@ -19,7 +19,13 @@ export function exportApp(
     options.push('--no-bytecode');
   }
   execFileSync(process.execPath, [EXPO_CLI, 'export', ...options], {
-    env: { ...process.env, ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1' },
+    // A release's .env.production must not aim a local build at the real backend.
+    env: {
+      ...process.env,
+      ...EXPO_ENV,
+      EXPO_NO_DOTENV: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
     // Quiet unless it fails: the error then carries its output.
     stdio: ['ignore', 'ignore', 'pipe'],
   });
