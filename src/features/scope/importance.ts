@@ -11,7 +11,7 @@ const STANDING_WORTH = {
 /** In degrees of elevation: the higher an aircraft, the likelier it is the one heard. */
 export function importanceOf({ member, isFocus }: Blip): number {
   return (
-    (isFocus ? 1000 : 0) +
+    (isFocus ? 3000 : 0) +
     STANDING_WORTH[member.standing] +
     (member.sighting.elevationDeg ?? 0)
   );

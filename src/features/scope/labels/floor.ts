@@ -1,5 +1,6 @@
 import { PACKED } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
+import { foremost, isNoteworthy } from '../importance';
 import type { Plot } from '../plot';
 import { polar, rotator } from '../projection';
 import type { Point } from '../types';
@@ -16,7 +17,7 @@ export interface Floor {
   readonly edgePt: number;
   readonly onScreen: (point: Point) => Point;
   readonly driftOf: DriftOf;
-  /** Never covered: the focus, the observer, compass points, seated labels. */
+  /** Never covered: the focus, notable blips, the observer, compass points, labels. */
   readonly taken: Room[];
   /** The long leaders of seated labels. */
   readonly stems: Room[];
@@ -37,6 +38,8 @@ const COSTS = {
   closest: 3,
   line: 0.25,
 };
+/** More, as over an air base, would leave no room for any label. */
+const MOST_GUARDED = 6;
 const SIGHT_LINE_SHARES = [0.15, 0.3, 0.45, 0.6, 0.75, 0.9];
 
 /** The focus's lines, as dots that a label would rather not hide. */
@@ -53,7 +56,7 @@ function lineDots({ focus, observer, course, trails }: Plot): Point[] {
 }
 
 export function floorOf(plot: Plot, upDeg: number): Floor {
-  const { blips, focus, observer, course } = plot;
+  const { blips, observer, course } = plot;
   const { sizePt, facePt, markScale } = plot.input.dial;
   const onScreen = rotator(-upDeg);
   const disc = (anchor: Point, radiusPt: number): Room => {
@@ -65,7 +68,8 @@ export function floorOf(plot: Plot, upDeg: number): Floor {
     disc(polar(deg, edgePt), 7 * markScale),
   );
   taken.push(disc(observer, OBSERVER_DOT_PT * markScale));
-  if (focus) taken.push(disc(focus, focus.radiusPt));
+  const guarded = foremost(blips.filter(isNoteworthy), MOST_GUARDED);
+  for (const blip of guarded) taken.push(disc(blip, blip.radiusPt));
 
   let clutter: Clutter[] | undefined;
   const gather = (): Clutter[] => [

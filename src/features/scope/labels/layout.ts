@@ -97,7 +97,8 @@ export function nextLayout(
   fillTo(FEWEST, () => 'wanted');
   fillTo(FEWEST, () => 'needed');
   for (const ring of plot.rings) {
-    if (ring.opacity > 0.5) place(ringRequest(ring, plot), 'needed');
+    if (ring.opacity > 0.5)
+      place(ringRequest(ring, plot), floor.isPacked ? 'needed' : 'wanted');
   }
   return { upDeg, labels, tenures };
 }
