@@ -167,3 +167,9 @@ test.each([
   });
   globalThis.__DEV__ = wasDev;
 });
+
+test('Apple’s billing grace period counts as owned', async () => {
+  store.inGrace = [purchase('yearly', { expirationDateIOS: 1 })];
+  const owned = await billing.currentEntitlement();
+  expect(owned?.product).toBe(isApple ? 'yearly' : undefined);
+});

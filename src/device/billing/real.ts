@@ -1,4 +1,5 @@
 import {
+  currentEntitlementIOS,
   ErrorCode,
   finishTransaction,
   getAvailablePurchases,
@@ -9,6 +10,7 @@ import {
   requestPurchase,
   restorePurchases,
 } from 'expo-iap';
+import { Platform } from 'react-native';
 import { reportFault } from '../../shared/crash/reports';
 import { fetchOffers, skuOf } from './storeOffers';
 import { codeOf, ownershipIn, setbackOf } from './storePurchases';
@@ -20,6 +22,19 @@ async function finish(purchase: Purchase): Promise<void> {
   await finishTransaction({ purchase, isConsumable: false }).catch(reportFault);
 }
 
+/** The list of purchases leaves out one in Apple's billing grace period. */
+async function inAppleGrace(): Promise<Purchase[]> {
+  // The library may reject for a product that is simply not owned.
+  const answers = await Promise.allSettled(
+    (['monthly', 'yearly'] as const).map((id) =>
+      currentEntitlementIOS(skuOf(id)),
+    ),
+  );
+  return answers.flatMap((answer) =>
+    answer.status === 'fulfilled' && answer.value ? [answer.value] : [],
+  );
+}
+
 // Every call connects first: it is cheap, and Play drops idle connections.
 async function currentEntitlement(): Promise<Ownership | null> {
   await initConnection();
@@ -28,7 +43,9 @@ async function currentEntitlement(): Promise<Ownership | null> {
     (each) => 'isAcknowledgedAndroid' in each && !each.isAcknowledgedAndroid,
   );
   await Promise.all(unfinished.map(finish));
-  return ownershipIn(purchases);
+  const owned = ownershipIn(purchases);
+  if (owned || Platform.OS !== 'ios') return owned;
+  return ownershipIn(await inAppleGrace());
 }
 
 async function openPaymentSheet(id: ProductId): Promise<Purchase[]> {

@@ -67,6 +67,7 @@ export const store = {
       isEligible: true,
       isConnected: false,
       owned: [],
+      inGrace: [],
       finish: jest.fn(async () => true),
       requestPurchase: jest.fn(async () => []),
       syncIOS: jest.fn(async () => true),
@@ -90,6 +91,9 @@ export const store = {
       subscription('monthly', '2,99 €', store.isEligible),
     ]),
   getAvailableItems: () => store.whenConnected(store.owned),
+  currentEntitlementIOS: async (id) =>
+    store.inGrace.find(({ productId }) => productId === id) ??
+    Promise.reject(nativeError('sku-not-found')),
   isEligibleForIntroOfferIOS: async () => store.isEligible,
   finishTransaction: ({ purchaseToken }) => store.finish(purchaseToken),
   acknowledgePurchaseAndroid: (token) => store.finish(token),
