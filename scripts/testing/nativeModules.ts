@@ -15,6 +15,10 @@ jest.mock('expo-screen-orientation', () =>
   jest.requireActual('../../src/device/testing/fakeScreenOrientation'),
 );
 
+jest.mock('react-native-reanimated/lib/module/hook/useAnimatedSensor', () =>
+  jest.requireActual('../../src/device/testing/fakeGravity'),
+);
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove: jest.fn() }),

@@ -1,15 +1,17 @@
 import * as Location from 'expo-location';
 import * as Screen from 'expo-screen-orientation';
 import { magvar } from 'magvar';
+import { Platform } from 'react-native';
 import { wrapDeg } from '../../shared/geo/angles';
 import type { LatLon } from '../../shared/geo/sphere';
 import { follow } from '../follow';
 import type { Unwatch } from '../types';
+import { gripTurn } from './grip';
 import type { Compass, CompassReport } from './types';
 
 const NO_SENSOR: CompassReport = { kind: 'unavailable', lack: 'sensor' };
 
-/** From the top of the phone, which the sensor reads, to the screen's top. */
+/** On iOS, from the top of the phone, which the sensor reads, to the screen's top. */
 const SCREEN_TURN_DEG: Readonly<Record<Screen.Orientation, number>> = {
   [Screen.Orientation.UNKNOWN]: 0,
   [Screen.Orientation.PORTRAIT_UP]: 0,
@@ -17,6 +19,17 @@ const SCREEN_TURN_DEG: Readonly<Record<Screen.Orientation, number>> = {
   [Screen.Orientation.PORTRAIT_DOWN]: 180,
   [Screen.Orientation.LANDSCAPE_LEFT]: 270,
 };
+
+async function watchScreenTurn(
+  listener: (deg: number) => void,
+): Promise<Unwatch> {
+  if (Platform.OS === 'android') return gripTurn.watch(listener);
+  listener(SCREEN_TURN_DEG[await Screen.getOrientationAsync()]);
+  const turns = Screen.addOrientationChangeListener(({ orientationInfo }) =>
+    listener(SCREEN_TURN_DEG[orientationInfo.orientation]),
+  );
+  return () => turns.remove();
+}
 
 async function open(
   place: LatLon,
@@ -28,12 +41,11 @@ async function open(
     return null;
   }
   const declinationDeg = magvar(place.lat, place.lon);
-  let orientation = await Screen.getOrientationAsync();
+  let turnDeg = 0;
   let phoneDeg: number | null = null;
   const emitHeading = (): void => {
     if (phoneDeg === null) return;
-    const deg = wrapDeg(phoneDeg + SCREEN_TURN_DEG[orientation]);
-    emit({ kind: 'heading', deg });
+    emit({ kind: 'heading', deg: wrapDeg(phoneDeg + turnDeg) });
   };
 
   const headings = await Location.watchHeadingAsync(
@@ -44,13 +56,13 @@ async function open(
     },
     () => emit(NO_SENSOR),
   );
-  const turns = Screen.addOrientationChangeListener(({ orientationInfo }) => {
-    orientation = orientationInfo.orientation;
+  const unwatchTurn = await watchScreenTurn((deg) => {
+    turnDeg = deg;
     emitHeading();
   });
   return () => {
     headings.remove();
-    turns.remove();
+    unwatchTurn();
   };
 }
 

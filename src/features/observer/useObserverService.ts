@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { activity } from '../../device/activity';
+import { useGrip } from '../../device/compass/grip';
 import { usePreferences } from '../settings/usePreferences';
 import { followGps } from './followGps';
 import { followCompass } from './useHeading';
@@ -12,6 +13,7 @@ function useWholeDeg(axis: 'lat' | 'lon'): number | null {
 
 /** Keeps the observer and the heading current. Mount it once. */
 export function useObserverService(): void {
+  useGrip();
   const [isActive, setIsActive] = useState(false);
   useEffect(() => activity.watch(setIsActive), []);
 
