@@ -26,7 +26,8 @@ function libraryPermissions(name) {
 test('iOS asks for location while in use, and nothing else', () => {
   const keys = Object.keys(ios.infoPlist);
   expect(keys.filter((key) => /UsageDescription|Background/.test(key))).toEqual(
-    ['NSLocationWhenInUseUsageDescription'],
+    // The development client's build step takes the first out of a release.
+    ['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription'],
   );
   expect(ios.entitlements).toEqual({});
 });
