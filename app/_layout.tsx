@@ -1,7 +1,8 @@
 import '../src/shared/design/base.css';
 import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useObserverService } from '../src/features/observer/useObserverService';
 import { useProServices } from '../src/features/sky/pro/useProServices';
@@ -13,6 +14,7 @@ import { useTypefaces } from '../src/shared/design/useTypefaces';
 export { SkyCrashScreen as ErrorBoundary } from '../src/features/sky/components/SkyCrashScreen';
 
 startCrashReports();
+void SplashScreen.preventAutoHideAsync();
 
 export const unstable_settings = { anchor: 'index' };
 
@@ -26,6 +28,7 @@ function Screens(): ReactElement {
   const palette = usePalette();
   useObserverService();
   useProServices();
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />

@@ -1,6 +1,6 @@
 import { type AndroidSymbol, type SFSymbol, SymbolView } from 'expo-symbols';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import type { Hue } from '../design/tokens';
 import { usePalette } from '../design/usePalette';
 
@@ -40,11 +40,19 @@ export function Glyph({
   sizePt = 18,
 }: GlyphProps): ReactElement {
   const [ios, material] = SYMBOLS[name];
+  // Android draws a symbol as text, which large text would push out of its box.
+  const { fontScale } = useWindowDimensions();
   return (
     <View aria-hidden>
       <SymbolView
         name={{ ios, android: material, web: material }}
-        size={sizePt}
+        size={Platform.OS === 'android' ? sizePt / fontScale : sizePt}
+        style={{
+          width: sizePt,
+          height: sizePt,
+          alignItems: 'center',
+          justifyContent: 'center',
+        }}
         tintColor={usePalette()[hue]}
       />
     </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FitWords } from './FitWords';
 import { Frost } from './Frost';
 import { Pill } from './Pill';
+import { useKeyboardCoverPt } from './useKeyboardCoverPt';
 
 interface SheetProps {
   readonly title: string;
@@ -25,9 +26,11 @@ function nameDialog(inside: unknown, title: string): void {
 
 export function Sheet({ title, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardPt = useKeyboardCoverPt();
   return (
     <ScrollView
       className="flex-1 bg-page"
+      style={{ marginBottom: keyboardPt && keyboardPt + insets.bottom }}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       nestedScrollEnabled

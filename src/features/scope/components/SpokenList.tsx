@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import type { Units } from '../../../shared/units';
 import { isTappable } from '../touch';
 import type { ScopeSky } from '../types';
@@ -25,7 +25,8 @@ const Row = memo(function Row({
       aria-label={isFocus ? `${words}, ${SCOPE_WORDS.inFocus}` : words}
       className="flex-1"
       disabled={!onPick}
-      tabIndex={-1}
+      // On Android this would also stop TalkBack from pressing the row.
+      tabIndex={Platform.OS === 'web' ? -1 : undefined}
       onAccessibilityTap={pick}
       onPress={pick}
     />

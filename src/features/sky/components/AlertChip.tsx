@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../../shared/components/Pill';
+import { useAnnouncement } from '../../../shared/components/useAnnouncement';
 import { Words } from '../../../shared/components/Words';
 import { ALERT_WORDING, alertDetail, alertLine } from '../../alerts/wording';
 import { openPaywall } from '../../pro/usePaywall';
@@ -15,6 +16,7 @@ const LINE = {
 export function AlertChip(): ReactElement | null {
   const alert = useAlerts(({ alerts }) => alerts[0]);
   const isLocked = useAlerts((state) => state.isLocked);
+  useAnnouncement(alert && alertLine(alert));
   if (!alert) {
     if (!isLocked) return null;
     return (

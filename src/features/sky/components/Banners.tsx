@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Press } from '../../../shared/components/Press';
+import { useAnnouncement } from '../../../shared/components/useAnnouncement';
 import { Words } from '../../../shared/components/Words';
 import { bannerEmergency } from '../../focus/emergency';
 import { emergencyLine } from '../../focus/wording';
@@ -12,24 +13,24 @@ import { ageLine, holdingLine, SKY } from '../wording';
 export function EmergencyBanner(): ReactElement | null {
   const { inView, focused } = useSky();
   const found = bannerEmergency(inView, focused);
+  const who =
+    found &&
+    `${SKY.emergency} · ${identify(found.sighting.track.aircraft).title}`;
+  const what = found && emergencyLine(found.emergency);
+  useAnnouncement(who && `${who}. ${what}`);
   if (!found) return null;
-  const { icao24, track } = found.sighting;
+  const { icao24 } = found.sighting;
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      className="bg-amber"
-      testID="banner-emergency"
-    >
+    <View role="alert" className="bg-amber" testID="banner-emergency">
       <Press onPress={() => sendToSky({ kind: 'pick', icao24 })}>
         <View className="flex-row items-center justify-center gap-3 px-4">
           <Glyph name="alert" hue="on-amber" sizePt={24} />
           <View className="shrink">
             <Words size="eyebrow" hue="on-amber">
-              {`${SKY.emergency} · ${identify(track.aircraft).title}`}
+              {who}
             </Words>
             <Words size="control" hue="on-amber">
-              {emergencyLine(found.emergency)}
+              {what}
             </Words>
           </View>
           {focused?.icao24 !== icao24 && <Glyph name="next" hue="on-amber" />}
@@ -41,6 +42,7 @@ export function EmergencyBanner(): ReactElement | null {
 
 export function OfflineBanner(): ReactElement | null {
   const health = useSky((sky) => sky.health);
+  useAnnouncement(health.kind === 'holding' ? holdingLine(health.fault) : null);
   if (health.kind !== 'holding') return null;
   return (
     <View
@@ -48,7 +50,7 @@ export function OfflineBanner(): ReactElement | null {
       testID="banner-offline"
     >
       <Glyph name="offline" sizePt={16} />
-      <Words role="alert" aria-live="polite" size="fine" className="shrink">
+      <Words role="alert" size="fine" className="shrink">
         {holdingLine(health.fault)}
       </Words>
       {health.isGrey && (

@@ -49,6 +49,8 @@ export function SkyScreen(): ReactElement | null {
   const { width, height } = useSafeAreaFrame();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layout = layoutFor(width - left - right, height - top - bottom);
+  // On a phone a sheet hides all of Sky; on a tablet it floats over it.
+  const isHidden = isCovered && layout.kind === 'column';
   const edgePt = layout.density === 'regular' ? 8 : 0;
   if (!viewpoint) return null;
 
@@ -89,7 +91,7 @@ export function SkyScreen(): ReactElement | null {
                   : health.kind !== 'live'
               }
               isIdle={idle !== null}
-              isActive={isActive}
+              isActive={isActive && !isHidden}
               onPick={pick}
             />
           }
