@@ -27,7 +27,7 @@ const HUES: Readonly<Record<Voice, Hue>> = {
 };
 
 /** Clear enough to read over, thin enough to show a blip beneath. */
-const PLATE_ALPHA = 'D9';
+const PLATE_ALPHA = '99';
 
 const FADE_IN = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
