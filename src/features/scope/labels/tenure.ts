@@ -31,7 +31,7 @@ const COST_LIMITS: Readonly<Record<Need, number>> = {
   wanted: HIDING_COST,
   needed: Number.POSITIVE_INFINITY,
 };
-const AFTER_MOVE_MS = 12_000;
+const AFTER_MOVE_MS = 6000;
 const REVIEW_MS = 2000;
 /** Once the dial has turned this far, the old side means nothing. */
 const TURNED_DEG = 30;
@@ -56,7 +56,9 @@ function choose(
   }
   const isTurned = Math.abs(signedDeg(upDeg - was.upDeg)) > TURNED_DEG;
   if (need === 'spare' && old && !isTurned) return null;
-  return bestSeat(request, need === 'needed' ? held : null, floor, limit);
+  if (need !== 'needed') return bestSeat(request, null, floor, limit);
+  const clear = held && bestSeat(request, null, floor, COST_LIMITS.wanted);
+  return clear ?? bestSeat(request, held, floor, limit);
 }
 
 /** In a glide a label rides along or hides, and all are reviewed at its end. */
