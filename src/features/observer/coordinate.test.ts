@@ -58,9 +58,19 @@ test.each([
   expect(readCoordinate(lon, 'lon').value).toBeCloseTo(-0.45, 9);
 });
 
-test.each(['51,47', '51,47,0', '1, 2, 3', '51.47 N'])(
-  '"%s" is not taken for a pair',
-  (text) => expect(splitPair(text)).toBeNull(),
+test.each([
+  '51,47',
+  '51,47,0',
+  '1, 2, 3',
+  '51.47 N',
+  '0 27 W',
+  '-0, 45',
+  '51 28',
+  '51 28.2',
+  'N 51 28',
+  '51° 28',
+])('"%s" is not taken for a pair', (text) =>
+  expect(splitPair(text)).toBeNull(),
 );
 
 test('any pair, in any locale, is read back exactly', () => {

@@ -75,11 +75,15 @@ export function splitPair(text: string): Record<Axis, string> | null {
   const cuts = [...pair.matchAll(/ ?[,;/] ?| /g)].flatMap((gap) => {
     const first = pair.slice(0, gap.index);
     const second = pair.slice(gap.index + gap[0].length);
-    if (!readAngle(first) || !readAngle(second)) return [];
-    const isLonFirst = /[EW]/.test(first) && /[NS]/.test(second);
-    return isLonFirst
-      ? [{ lat: second, lon: first }]
-      : [{ lat: first, lon: second }];
+    return readAngle(first) && readAngle(second) ? [{ first, second }] : [];
   });
-  return cuts.length === 1 ? (cuts[0] ?? null) : null;
+  const [cut] = cuts;
+  if (!cut || cuts.length > 1) return null;
+  const { first, second } = cut;
+  // After bare whole degrees, what follows may be minutes or a fraction.
+  const isMarked = (half: string): boolean => /[°NSEW]/.test(half);
+  if (!/[.,]\d/.test(first) && !(isMarked(first) && isMarked(second)))
+    return null;
+  const isLonFirst = /[EW]/.test(first) && /[NS]/.test(second);
+  return isLonFirst ? { lat: second, lon: first } : { lat: first, lon: second };
 }
