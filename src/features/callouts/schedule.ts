@@ -68,12 +68,15 @@ export function nextCallout(
 ): [Schedule, Callout | null] {
   const now = noted(before, cues, nowMs);
   const { focus, alarm } = cues;
+  const isWaiting =
+    cues.isRouteLoading && nowMs < now.focusedAtMs + ROUTE_WAIT_MS;
   if (
     alarm &&
     alarm.serial !== now.spokenAlarm &&
     cues.emergencies.includes(alarm.icao24)
   ) {
     const { icao24, serial: spokenAlarm } = alarm;
+    if (icao24 === focus && isWaiting) return [now, null];
     const spokenFocus = icao24 === focus ? focus : now.spokenFocus;
     return [
       { ...now, spokenAlarm, spokenFocus },
@@ -92,8 +95,6 @@ export function nextCallout(
   }
   if (focus === null || focus === now.spokenFocus) return [now, null];
   const isFlicker = cues.isFocusForced && now.flickered.includes(focus);
-  const isWaiting =
-    cues.isRouteLoading && nowMs < now.focusedAtMs + ROUTE_WAIT_MS;
   if (isFlicker || isWaiting) return [now, null];
   return [
     { ...now, spokenFocus: focus },

@@ -135,3 +135,14 @@ test.each([
   await app.run(20);
   expect(app.phrases).toMatchObject([{ end: { kind: 'stopped' } }]);
 });
+
+test('an emergency waits 1.5 s for its route too', async () => {
+  const app = await listening();
+  await app.run(2);
+  app.world.lookUp = () => new Promise(vi.fn());
+  app.amend(EASY.icao24, { squawk: '7700' });
+  await app.run(1);
+  expect(app.said()).toHaveLength(1);
+  await app.run(1);
+  expect(app.said()[1]).toMatch(/^Emergency aircraft/);
+});
