@@ -1,6 +1,11 @@
 import { spawn } from 'node:child_process';
 import { EXPO_CLI, EXPO_ENV } from './expo';
 
+if (process.env.PORT === '0') {
+  console.error('PORT: the phone must know the port, so it cannot be 0.');
+  process.exit(2);
+}
+
 // The phone finds the backend on the host that it loaded the app from.
 const backend = spawn(
   process.execPath,
