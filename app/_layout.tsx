@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useObserverService } from '../src/features/observer/useObserverService';
 import { useProServices } from '../src/features/sky/pro/useProServices';
 import { useStorageReady } from '../src/features/sky/records/useStorageReady';
+import { useEchoGuard } from '../src/shared/components/useEchoGuard';
 import { startCrashReports } from '../src/shared/crash/reports';
 import { usePalette } from '../src/shared/design/usePalette';
 import { useTypefaces } from '../src/shared/design/useTypefaces';
@@ -18,6 +19,8 @@ void SplashScreen.preventAutoHideAsync();
 
 export const unstable_settings = { anchor: 'index' };
 
+const FULL_SCREENS = ['index', '+not-found'];
+
 export default function Root(): ReactElement | null {
   const hasTypefaces = useTypefaces();
   const hasStorage = useStorageReady();
@@ -28,6 +31,7 @@ function Screens(): ReactElement {
   const palette = usePalette();
   useObserverService();
   useProServices();
+  useEchoGuard();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <GestureHandlerRootView>
@@ -36,11 +40,11 @@ function Screens(): ReactElement {
         screenOptions={({ route }) => ({
           headerShown: false,
           contentStyle: { backgroundColor: palette.page },
-          ...(route.name !== 'index' && {
+          ...(!FULL_SCREENS.includes(route.name) && {
             presentation: 'formSheet',
             sheetGrabberVisible: true,
             sheetCornerRadius: 32,
-            webModalStyle: { width: 560, height: 760 },
+            webModalStyle: { width: 560, height: 'min(760px, 92dvh)' },
           }),
         })}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AlertsRow } from '../src/features/alerts/components/AlertsRow';
 import { AlwaysOnRow } from '../src/features/always-on/components/AlwaysOnRow';
 import { SpeechRows } from '../src/features/callouts/components/SpeechRows';
+import { CompassNote } from '../src/features/observer/components/CompassNote';
 import { LocationGroup } from '../src/features/observer/components/LocationGroup';
 import { PRO_WORDING } from '../src/features/pro/wording';
 import { AboutGroup } from '../src/features/settings/components/AboutGroup';
@@ -20,7 +21,7 @@ export default function SettingsRoute(): ReactElement {
     <Sheet title={SETTINGS_WORDING.title}>
       <StorageNotice />
       <ReachGroup />
-      <DisplayGroup />
+      <DisplayGroup orientationNote={<CompassNote />} />
       <Group heading={PRO_WORDING.title}>
         <SpeechRows />
         <AlertsRow />

@@ -52,3 +52,23 @@ test('the smallest screen has room for a chip without scrolling', async ({
     .evaluate((sky) => sky.scrollHeight - sky.clientHeight);
   expect(spare).toBe(0);
 });
+
+test('the layout follows a rotation', async ({ page, app }) => {
+  app.standIn.setFlights(THREE_IN_VIEW);
+  await app.open();
+  await expect(page.getByTestId('readout')).toBeVisible();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId('scope')).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByTestId('readout')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('two urgent chips are both in sight', async ({ page, app }) => {
+  const low = { distanceM: 30_000, altBaroFt: 1500, squawk: '7600' };
+  app.standIn.setFlights([low, { ...low, bearingDeg: 180 }]);
+  await app.open();
+  for (const place of [0, 1]) {
+    await expect(page.getByTestId('chip-emergency').nth(place)).toBeInViewport({
+      ratio: 1,
+    });
+  }
+});

@@ -36,7 +36,7 @@ export function Segments<Value extends string>({
           }}
         >
           <View
-            className={`items-center rounded-full px-2 py-2 ${option === value ? 'bg-print' : 'bg-well'}`}
+            className={`items-center rounded-full px-1.5 py-2 ${option === value ? 'bg-print' : 'bg-well'}`}
           >
             <Words size="control" hue={option === value ? 'page' : 'pencil'}>
               {options[option]}

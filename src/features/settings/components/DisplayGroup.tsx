@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Group } from '../../../shared/components/Group';
 import { Segments } from '../../../shared/components/Segments';
 import { Words } from '../../../shared/components/Words';
 import { usePreferences } from '../usePreferences';
 import { SETTINGS_WORDING as WORDING } from '../wording';
 
-export function DisplayGroup(): ReactElement {
+interface DisplayGroupProps {
+  readonly orientationNote: ReactNode;
+}
+
+export function DisplayGroup({
+  orientationNote,
+}: DisplayGroupProps): ReactElement {
   const { orientation, units } = usePreferences();
   return (
     <Group heading={WORDING.display}>
@@ -16,6 +22,7 @@ export function DisplayGroup(): ReactElement {
         value={orientation}
         onChange={(chosen) => usePreferences.setState({ orientation: chosen })}
       />
+      {orientationNote}
       <Words size="strong">{WORDING.units}</Words>
       <Segments
         label={WORDING.units}

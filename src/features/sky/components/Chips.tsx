@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useDemoChoice } from '../../../shared/api/backend';
 import { Pill } from '../../../shared/components/Pill';
 import { closerThan } from '../../focus/closer';
 import type { EmergencySighting } from '../../focus/types';
@@ -11,13 +10,12 @@ import { usePreferences } from '../../settings/usePreferences';
 import { MyViewChip } from '../../visibility/components/MyViewChip';
 import type { SkyState } from '../types';
 import { sendToSky } from '../useSky';
-import { SKY } from '../wording';
 import { AlertChip } from './AlertChip';
 
 interface ChipsProps {
   readonly sky: SkyState;
   readonly unseen: readonly EmergencySighting[];
-  /** Otherwise they share one row, which scrolls. */
+  /** Otherwise all but emergencies share one row, which scrolls. */
   readonly canWrap: boolean;
 }
 
@@ -26,7 +24,6 @@ const ROW_PT = 44;
 /** The most urgent first. An empty row keeps its room if the screen has any. */
 export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
   const units = usePreferences((state) => state.units);
-  const isDemoChosen = useDemoChoice((demo) => demo.isChosen);
   const { fontScale } = useWindowDimensions();
   const closer = closerThan(sky.focused, sky.inView);
   const heard = closer && identify(closer.track.aircraft);
@@ -34,20 +31,6 @@ export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
     <View
       className={`flex-row items-center gap-x-2 ${canWrap ? 'min-h-[44px] flex-wrap' : 'px-4'}`}
     >
-      {unseen.map(({ sighting }) => (
-        <Pill
-          key={sighting.icao24}
-          look="amber"
-          glyph="alert"
-          label={unseenEmergencyLine(
-            identify(sighting.track.aircraft).title,
-            sighting,
-            units,
-          )}
-          onPress={() => sendToSky({ kind: 'pick', icao24: sighting.icao24 })}
-          testID="chip-emergency"
-        />
-      ))}
       <AlertChip />
       {closer && heard && (
         <Pill
@@ -59,24 +42,38 @@ export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
       )}
       <MyViewChip />
       <ApproximateChip />
-      {isDemoChosen && (
-        <Pill
-          glyph="close"
-          label={SKY.leaveDemo}
-          onPress={() => useDemoChoice.setState({ isChosen: false })}
-        />
-      )}
     </View>
   );
-  if (canWrap) return row;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 shrink-0 grow-[1000]"
-      style={{ maxHeight: ROW_PT * Math.max(1, fontScale * 0.7) }}
-    >
-      {row}
-    </ScrollView>
+    <>
+      <View className="flex-row flex-wrap gap-x-2">
+        {unseen.map(({ sighting }) => (
+          <Pill
+            key={sighting.icao24}
+            look="amber"
+            glyph="alert"
+            label={unseenEmergencyLine(
+              identify(sighting.track.aircraft).title,
+              sighting,
+              units,
+            )}
+            onPress={() => sendToSky({ kind: 'pick', icao24: sighting.icao24 })}
+            testID="chip-emergency"
+          />
+        ))}
+      </View>
+      {canWrap ? (
+        row
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className={`-mx-4 shrink-0 ${unseen.length > 0 ? 'grow-0' : 'grow-[1000]'}`}
+          style={{ maxHeight: ROW_PT * Math.max(1, fontScale * 0.7) }}
+        >
+          {row}
+        </ScrollView>
+      )}
+    </>
   );
 }

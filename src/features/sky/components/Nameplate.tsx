@@ -74,7 +74,10 @@ export const Nameplate = memo(function Nameplate({
           aria-label={articleHint(type.name)}
           className="-my-3 py-3"
           onPress={() =>
-            router.push({ pathname: '/airframe', params: { type: type.code } })
+            router.navigate({
+              pathname: '/airframe',
+              params: { type: type.code },
+            })
           }
           testID="aircraft-type"
         >

@@ -1,10 +1,7 @@
 import { usePathname } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StorageNotice } from '../../../shared/storage/StorageNotice';
 import { unseenEmergencies } from '../../focus/emergency';
 import { Scope } from '../../scope/components/Scope';
@@ -46,7 +43,7 @@ export function SkyScreen(): ReactElement | null {
     () => [...new Set([...unseen.map(({ sighting }) => sighting), ...inbound])],
     [unseen, inbound],
   );
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const layout = layoutFor(width - left - right, height - top - bottom);
   // On a phone a sheet hides all of Sky; on a tablet it floats over it.

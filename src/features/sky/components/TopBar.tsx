@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDemoChoice } from '../../../shared/api/backend';
+import { Glyph } from '../../../shared/components/Glyph';
 import { Pill } from '../../../shared/components/Pill';
+import { Press } from '../../../shared/components/Press';
 import { Words } from '../../../shared/components/Words';
 import { placeLine } from '../../focus/wording';
 import { usePreferences } from '../../settings/usePreferences';
@@ -42,26 +45,48 @@ function Pager(): ReactElement | null {
   );
 }
 
-export const TopBar = memo(function TopBar(): ReactElement {
+/** The reach, or DEMO: a button to leave by, if the user asked for the demo. */
+function Source(): ReactElement {
   const reach = usePreferences((state) => state.reach);
   const isDemo = useSky((sky) => sky.traffic.isDemo);
+  const isChosen = useDemoChoice((demo) => demo.isChosen);
+  const words = {
+    size: 'eyebrow',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+  if (!isDemo && !isChosen) {
+    return (
+      <Words {...words} hue="pencil">
+        {REACH_NAMES[reach]}
+      </Words>
+    );
+  }
+  const tag = (
+    <View className="flex-row items-center rounded-full bg-print px-2 py-1">
+      <Words {...words} hue="page" testID="demo-label">
+        {SKY.demo}
+      </Words>
+      {isChosen && <Glyph name="close" hue="page" sizePt={14} />}
+    </View>
+  );
+  if (!isChosen) return tag;
+  return (
+    <Press
+      aria-label={SKY.leaveDemo}
+      onPress={() => useDemoChoice.setState({ isChosen: false })}
+    >
+      {tag}
+    </Press>
+  );
+}
+
+export const TopBar = memo(function TopBar(): ReactElement {
   return (
     <View className="-mr-1 flex-row items-center gap-0.5">
       <Pager />
-      <View className="flex-1 items-start pl-1">
-        <View
-          className={isDemo ? 'rounded-full bg-print px-2 py-1' : 'max-w-full'}
-        >
-          <Words
-            size="eyebrow"
-            hue={isDemo ? 'page' : 'pencil'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            testID={isDemo ? 'demo-label' : undefined}
-          >
-            {isDemo ? SKY.demo : REACH_NAMES[reach]}
-          </Words>
-        </View>
+      <View className="flex-1 flex-row pl-1">
+        <Source />
       </View>
       <Pill
         label={SKY.pro}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Words } from '../../../shared/components/Words';
+import { usePreferences } from '../../settings/usePreferences';
+import { useCompassStatus } from '../useHeading';
+
+/** Why heading-up, though chosen, is not in effect. */
+export function CompassNote(): ReactElement | null {
+  const isWanted = usePreferences((state) => state.orientation === 'heading');
+  const compass = useCompassStatus();
+  if (!isWanted || compass.kind !== 'unavailable') return null;
+  return (
+    <Words size="note" hue="pencil">
+      {compass.why}
+    </Words>
+  );
+}
