@@ -1,6 +1,11 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
 
-export default function UnknownRoute(): ReactElement {
-  return <Redirect href="/" />;
+/** A redirect would stack a second Sky on the one that is always beneath. */
+function backToSky(): void {
+  router.dismissTo('/');
+}
+
+export default function UnknownRoute(): null {
+  useFocusEffect(backToSky);
+  return null;
 }

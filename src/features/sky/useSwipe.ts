@@ -20,16 +20,18 @@ function swipe(isLeft: boolean): void {
   sendToSky({ kind: 'swipe', toward: isLeft ? 'farther' : 'nearer' });
 }
 
-/** A horizontal swipe that moves the focus. `shiftPt` follows the finger. */
+/**
+ * A horizontal swipe that moves the focus; `shiftPt` follows the finger. It is
+ * never disabled, because a browser is slow to give the gesture back.
+ */
 export function useSwipe(
   shiftPt: SharedValue<number>,
-  isEnabled: boolean,
+  hasOthers: boolean,
 ): PanGesture {
   return useMemo(
     () =>
       Gesture.Pan()
         .withTestId('swipe')
-        .enabled(isEnabled)
         .maxPointers(1)
         .activeOffsetX([-START_PT, START_PT])
         .failOffsetY([-2 * START_PT, 2 * START_PT])
@@ -37,7 +39,7 @@ export function useSwipe(
         .onEnd(({ translationX, velocityX }, isFinished) => {
           const thrownPt = translationX + velocityX * FLICK_S;
           const settle = withTiming(0, SETTLE);
-          if (!isFinished || Math.abs(thrownPt) < COMMIT_PT) {
+          if (!isFinished || !hasOthers || Math.abs(thrownPt) < COMMIT_PT) {
             shiftPt.set(settle);
             return;
           }
@@ -48,6 +50,6 @@ export function useSwipe(
           );
           scheduleOnRN(swipe, thrownPt < 0);
         }),
-    [shiftPt, isEnabled],
+    [shiftPt, hasOthers],
   );
 }
