@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { wikipediaArticles } from './articles/wikipedia';
-import { demoSources } from './demo/sources';
+import { demoSources, pacedDemoSources } from './demo/sources';
 import { LiveFeed } from './feed/live';
 import { playRecording } from './feed/playback';
 import { readRecording } from './feed/recording';
@@ -63,7 +63,7 @@ export async function composeApp(
   settings: Settings,
   { isDemo, webFolder }: Mode,
 ): Promise<FastifyInstance> {
-  const demo = demoSources();
+  const demo = isDemo ? demoSources() : pacedDemoSources();
   const live = isDemo ? undefined : await connect(settings);
   const app = buildApp({
     sources: live?.sources ?? demo,
