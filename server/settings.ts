@@ -35,7 +35,10 @@ function hasSoundPlaceholders(url: string): boolean {
 const feedUrl = z.union(
   [
     webAddress.refine(hasSoundPlaceholders),
-    z.string().refine((text) => !isAddress(text)),
+    // An address with no scheme would pass for a path, which errors quote, key and all.
+    z
+      .string()
+      .refine((text) => !isAddress(text) && !/[?{]|:[^\\/]*@/.test(text)),
   ],
   {
     error: `must be a file's path, or an http or https address with no password and with all or none of ${PLACEHOLDERS.join(', ')}`,
