@@ -53,7 +53,8 @@ export function createGet(contact?: string): Get {
         headers: {
           accept: 'application/json',
           'user-agent': userAgent,
-          ...headers,
+          // In lower case, so that they replace these and are not joined to them.
+          ...Object.fromEntries(new Headers(headers)),
         },
         redirect: headers ? 'manual' : 'follow',
         signal: AbortSignal.timeout(timeoutMs),
