@@ -1,5 +1,11 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { exportApp } from './expo';
 import { precompress } from './precompress';
@@ -7,8 +13,9 @@ import { precompress } from './precompress';
 export const WEB_FOLDER = 'dist/web';
 
 const STAMP = 'dist/web.stamp';
-const SOURCE_FOLDERS = ['app', 'src'];
+const SOURCE_FOLDERS = ['app', 'assets', 'src'];
 const CONFIG_FILES = [
+  'app.config.js',
   'app.json',
   'babel.config.js',
   'metro.config.js',
@@ -38,6 +45,8 @@ export function ensureWebBuild(): void {
   const isBuilt = existsSync(STAMP) && existsSync(WEB_FOLDER);
   if (isBuilt && readFileSync(STAMP, 'utf8') === wanted) return;
   console.error('Building the web app…');
+  // A build that fails has already emptied the folder.
+  rmSync(STAMP, { force: true });
   exportApp('web', WEB_FOLDER);
   precompress(WEB_FOLDER);
   writeFileSync(STAMP, wanted);
