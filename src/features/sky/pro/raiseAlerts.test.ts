@@ -100,6 +100,13 @@ test('the wider query lasts until the free alert has ended', async () => {
   expect(app.couldAlertFire()).toBe(false);
 });
 
+test('the demo’s own free alert gets the wider query too', async () => {
+  const app = await launch();
+  app.useFreebies.setState({ freeAlertUsed: true });
+  app.world.isDemo = true;
+  expect(app.couldAlertFire()).toBe(true);
+});
+
 test('an outage raises no alert', async () => {
   const app = await watching([{ ...INBOUND, distanceM: 121_000 }]);
   app.world.isFeedDown = true;

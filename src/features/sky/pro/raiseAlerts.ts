@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { clock } from '../../../device/clock';
+import { useDemoChoice } from '../../../shared/api/backend';
 import { type Alert, stepAlerts } from '../../alerts/stepAlerts';
 import { alertRecordsFor } from '../../alerts/useAlertRecords';
 import { useEntitlement } from '../../pro/useEntitlement';
@@ -28,7 +29,8 @@ function alertAllowance(isDemo: boolean): number {
 
 /** Also true while one is on show, or a narrower query would lose it. */
 export function couldAlertFire(): boolean {
-  return alertAllowance(false) > 0 || useAlerts.getState().alerts.length > 0;
+  const isDemo = useDemoChoice.getState().isChosen;
+  return alertAllowance(isDemo) > 0 || useAlerts.getState().alerts.length > 0;
 }
 
 export function useInboundMarks(): readonly Sighting[] {
