@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { messageOf } from '../../server/log';
 import { buildBundle } from './bundle';
 import { IMPORT_PATH, importOperators, requireImport } from './operatorImport';
 
@@ -21,6 +22,6 @@ function run(): void {
 try {
   run();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(messageOf(error));
   process.exitCode = 1;
 }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { activity } from '../../device/activity';
 import { power } from '../../device/power';
 import type { Unwatch } from '../../device/types';
+import { unwatchAll } from '../../device/unwatchAll';
 import { wakeLock } from '../../device/wake-lock';
 import { useEntitlement } from '../pro/useEntitlement';
 import { usePreferences } from '../settings/usePreferences';
@@ -32,7 +33,7 @@ export function keepAwakeOnPower(): Unwatch {
     void hold(isChosen && hasPower && isOnScreen);
   }
   const watchPower = lingering(power.watch, AFTER_UNPLUGGING_MS);
-  const unwatchers = [
+  return unwatchAll(
     useEntitlement.subscribe(update),
     usePreferences.subscribe(update),
     watchPower((value) => {
@@ -43,9 +44,6 @@ export function keepAwakeOnPower(): Unwatch {
       isOnScreen = value;
       update();
     }),
-  ];
-  return () => {
-    for (const unwatch of unwatchers) unwatch();
-    void hold(false);
-  };
+    () => void hold(false),
+  );
 }

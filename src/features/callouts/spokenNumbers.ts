@@ -17,13 +17,17 @@ function spelled(character: string): string {
   return ALPHABET[value - 10] ?? spokenNumber(value);
 }
 
-/** In pairs, as controllers do: "one seventeen", "nine seven tango romeo". */
-export function spokenFlightNumber(flightNumber: string): string {
-  if (/\D/.test(flightNumber)) return [...flightNumber].map(spelled).join(' ');
-  const whole = Number(flightNumber);
+/** As numbers are said in aviation: 737 is "seven thirty seven". */
+export function spokenInPairs(whole: number, zero: 'zero' | 'oh'): string {
   if (whole < 100 || whole % 1000 === 0) return spokenNumber(whole);
   const first = spokenNumber(Math.floor(whole / 100));
   const last = whole % 100;
   if (last === 0) return `${first} hundred`;
-  return `${first} ${last < 10 ? 'zero ' : ''}${spokenNumber(last)}`;
+  return `${first} ${last < 10 ? `${zero} ` : ''}${spokenNumber(last)}`;
+}
+
+/** As controllers say it: "one seventeen", "nine seven tango romeo". */
+export function spokenFlightNumber(flightNumber: string): string {
+  if (/\D/.test(flightNumber)) return [...flightNumber].map(spelled).join(' ');
+  return spokenInPairs(Number(flightNumber), 'zero');
 }

@@ -1,6 +1,6 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
-import { activity } from '../../device/activity';
+import { useEffect, useLayoutEffect } from 'react';
 import { useGrip } from '../../device/compass/grip';
+import { useIsOnScreen } from '../../device/useIsOnScreen';
 import { usePreferences } from '../settings/usePreferences';
 import { followGps } from './followGps';
 import { followCompass } from './useHeading';
@@ -14,8 +14,7 @@ function useWholeDeg(axis: 'lat' | 'lon'): number | null {
 /** Keeps the observer and the heading current. Mount it once. */
 export function useObserverService(): void {
   useGrip();
-  const [isActive, setIsActive] = useState(false);
-  useEffect(() => activity.watch(setIsActive), []);
+  const isOnScreen = useIsOnScreen();
 
   const manualLocation = usePreferences((stored) => stored.manualLocation);
   useLayoutEffect(() => applyManualLocation(manualLocation), [manualLocation]);
@@ -23,15 +22,15 @@ export function useObserverService(): void {
   const gpsRequests = useObserver((state) => state.gpsRequests);
   const isManual = manualLocation !== null;
   useEffect(() => {
-    if (isActive && (!isManual || gpsRequests > 0)) return followGps();
-  }, [isActive, isManual, gpsRequests]);
+    if (isOnScreen && (!isManual || gpsRequests > 0)) return followGps();
+  }, [isOnScreen, isManual, gpsRequests]);
 
   const lat = useWholeDeg('lat');
   const lon = useWholeDeg('lon');
   // A request for GPS may also have won the compass its permission.
   useEffect(() => {
-    if (isActive && lat !== null && lon !== null) {
+    if (isOnScreen && lat !== null && lon !== null) {
       return followCompass({ lat, lon });
     }
-  }, [isActive, lat, lon, gpsRequests]);
+  }, [isOnScreen, lat, lon, gpsRequests]);
 }

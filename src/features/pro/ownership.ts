@@ -3,6 +3,7 @@ import { billing } from '../../device/billing';
 import type { Ownership, ProductId, Setback } from '../../device/billing/types';
 import { clock } from '../../device/clock';
 import type { Unwatch } from '../../device/types';
+import { unwatchAll } from '../../device/unwatchAll';
 import { confirmed, nextCheckInMs, unconfirmed } from './entitlement';
 import { useEntitlement } from './useEntitlement';
 import { useOnline } from './useOnline';
@@ -44,16 +45,13 @@ export function watchEntitlement(): Unwatch {
     schedule();
     void checkEntitlement();
   }
-  const unwatchers = [
+  return unwatchAll(
     useEntitlement.subscribe(schedule),
     billing.onChange(check),
     activity.watch((isOnScreen) => isOnScreen && check()),
     useOnline.subscribe((isOnline) => isOnline && check()),
-  ];
-  return () => {
-    for (const unwatch of unwatchers) unwatch();
-    clearTimeout(timer);
-  };
+    () => clearTimeout(timer),
+  );
 }
 
 export async function buy(id: ProductId): Promise<StoreResult> {

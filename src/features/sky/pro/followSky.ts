@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { activity } from '../../../device/activity';
 import type { Unwatch } from '../../../device/types';
+import { unwatchAll } from '../../../device/unwatchAll';
 import { hush } from '../../callouts/voice';
 import { usePreferences } from '../../settings/usePreferences';
 import type { SkyState } from '../types';
@@ -14,7 +15,7 @@ export function followSky(store: StoreApi<SkyState>): Unwatch {
   const announce = createAnnouncer(() =>
     isOnScreen ? store.getState() : null,
   );
-  const unwatchers = [
+  return unwatchAll(
     store.subscribe((sky) => {
       if (!isOnScreen) return;
       trackFreeRoute(sky);
@@ -26,10 +27,9 @@ export function followSky(store: StoreApi<SkyState>): Unwatch {
       isOnScreen = value;
       if (!isOnScreen) hush();
     }),
-  ];
-  return () => {
-    for (const unwatch of unwatchers) unwatch();
-    isOnScreen = false;
-    hush();
-  };
+    () => {
+      isOnScreen = false;
+      hush();
+    },
+  );
 }

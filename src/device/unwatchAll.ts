@@ -1,0 +1,8 @@
+import type { Unwatch } from './types';
+
+/** Gives one function that runs these in order. */
+export function unwatchAll(...unwatchers: readonly Unwatch[]): Unwatch {
+  return () => {
+    for (const unwatch of unwatchers) unwatch();
+  };
+}
