@@ -1,7 +1,7 @@
 import { AIRLINER_MARK } from '../../src/shared/design/mark';
 import { PALETTES } from '../../src/shared/design/tokens';
 
-interface Inks {
+interface Paints {
   readonly aircraft: string;
   readonly line: string;
   readonly observer: string;
@@ -9,27 +9,27 @@ interface Inks {
 
 const { light, dark } = PALETTES;
 
-const ON_DARK: Inks = {
+const ON_DARK: Paints = {
   aircraft: dark.beacon,
   line: dark.pencil,
   observer: dark.print,
 };
-const ON_LIGHT: Inks = {
+const ON_LIGHT: Paints = {
   aircraft: light.beacon,
   line: light.pencil,
   observer: light.print,
 };
-const ONE_INK: Inks = { aircraft: '#fff', line: '#fff', observer: '#fff' };
+const ONE_PAINT: Paints = { aircraft: '#fff', line: '#fff', observer: '#fff' };
 
-function airliner(ink: string, scale: number): string {
-  return `<path d="${AIRLINER_MARK}" fill="${ink}" stroke="${ink}" stroke-width="2" stroke-linejoin="round" transform="rotate(45) scale(${scale})"/>`;
+function airliner(paint: string, scale: number): string {
+  return `<path d="${AIRLINER_MARK}" fill="${paint}" stroke="${paint}" stroke-width="2" stroke-linejoin="round" transform="rotate(45) scale(${scale})"/>`;
 }
 
 /** The scope in one glance: the aircraft at its centre, you on the ring. */
-function emblem(inks: Inks): string {
-  return `<circle r="90" fill="none" stroke="${inks.line}" stroke-linecap="round" stroke-width="5" pathLength="360" stroke-dasharray="332 28" transform="rotate(149)"/>
-  <circle cx="-63.6" cy="63.6" r="11" fill="${inks.observer}"/>
-  <g transform="translate(3 -3)">${airliner(inks.aircraft, 1.18)}</g>`;
+function emblem(paints: Paints): string {
+  return `<circle r="90" fill="none" stroke="${paints.line}" stroke-linecap="round" stroke-width="5" pathLength="360" stroke-dasharray="332 28" transform="rotate(149)"/>
+  <circle cx="-63.6" cy="63.6" r="11" fill="${paints.observer}"/>
+  <g transform="translate(3 -3)">${airliner(paints.aircraft, 1.18)}</g>`;
 }
 
 /** `reach` is half the picture's side; the emblem's own is 100. */
@@ -47,7 +47,7 @@ const ADAPTIVE_REACH = 190;
 export const PICTURES: Readonly<Record<string, string>> = {
   icon: picture(1024, 122, GROUND, emblem(ON_DARK)),
   'icon-foreground': picture(432, ADAPTIVE_REACH, emblem(ON_DARK)),
-  'icon-monochrome': picture(432, ADAPTIVE_REACH, emblem(ONE_INK)),
+  'icon-monochrome': picture(432, ADAPTIVE_REACH, emblem(ONE_PAINT)),
   favicon: picture(48, 64, TILE, airliner(dark.beacon, 0.92)),
   'splash-light': picture(480, 104, emblem(ON_LIGHT)),
   'splash-dark': picture(480, 104, emblem(ON_DARK)),

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import * as Screen from 'expo-screen-orientation';
+import * as ScreenOrientation from 'expo-screen-orientation';
 import { magvar } from 'magvar';
 import { Platform } from 'react-native';
 import { wrapDeg } from '../../shared/geo/angles';
@@ -12,21 +12,23 @@ import type { Compass, CompassReport } from './types';
 const NO_SENSOR: CompassReport = { kind: 'unavailable', lack: 'sensor' };
 
 /** On iOS, from the top of the phone, which the sensor reads, to the screen's top. */
-const SCREEN_TURN_DEG: Readonly<Record<Screen.Orientation, number>> = {
-  [Screen.Orientation.UNKNOWN]: 0,
-  [Screen.Orientation.PORTRAIT_UP]: 0,
-  [Screen.Orientation.LANDSCAPE_RIGHT]: 90,
-  [Screen.Orientation.PORTRAIT_DOWN]: 180,
-  [Screen.Orientation.LANDSCAPE_LEFT]: 270,
-};
+const SCREEN_TURN_DEG: Readonly<Record<ScreenOrientation.Orientation, number>> =
+  {
+    [ScreenOrientation.Orientation.UNKNOWN]: 0,
+    [ScreenOrientation.Orientation.PORTRAIT_UP]: 0,
+    [ScreenOrientation.Orientation.LANDSCAPE_RIGHT]: 90,
+    [ScreenOrientation.Orientation.PORTRAIT_DOWN]: 180,
+    [ScreenOrientation.Orientation.LANDSCAPE_LEFT]: 270,
+  };
 
 async function watchScreenTurn(
   listener: (deg: number) => void,
 ): Promise<Unwatch> {
   if (Platform.OS === 'android') return gripTurn.watch(listener);
-  listener(SCREEN_TURN_DEG[await Screen.getOrientationAsync()]);
-  const turns = Screen.addOrientationChangeListener(({ orientationInfo }) =>
-    listener(SCREEN_TURN_DEG[orientationInfo.orientation]),
+  listener(SCREEN_TURN_DEG[await ScreenOrientation.getOrientationAsync()]);
+  const turns = ScreenOrientation.addOrientationChangeListener(
+    ({ orientationInfo }) =>
+      listener(SCREEN_TURN_DEG[orientationInfo.orientation]),
   );
   return () => turns.remove();
 }

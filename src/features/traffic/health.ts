@@ -2,7 +2,7 @@ import type { FeedHealth, Traffic } from './types';
 
 export const GREY_AFTER_MS = 30_000;
 /** While polling, an answer or a fault comes within a wait and a timeout. */
-const POLL_MS = 13_000;
+const LONGEST_SILENCE_MS = 13_000;
 export const CLEARED_AFTER_MS = 300_000;
 
 const STARTING: FeedHealth = { kind: 'starting' };
@@ -13,7 +13,8 @@ export function healthOf(traffic: Traffic, skyMs: number): FeedHealth {
   const ageMs = feedAtMs === null ? Infinity : Math.max(0, skyMs - feedAtMs);
   const isGrey = ageMs >= GREY_AFTER_MS;
   // An old picture with no fault means that nobody asked: the app was away.
-  const wasAway = skyMs - (traffic.answeredAtMs ?? -Infinity) > POLL_MS;
+  const wasAway =
+    skyMs - (traffic.answeredAtMs ?? -Infinity) > LONGEST_SILENCE_MS;
   if (fault === null) return isGrey && wasAway ? STARTING : LIVE;
   if (ageMs >= CLEARED_AFTER_MS) return { kind: 'down', fault };
   return { kind: 'holding', fault, ageS: Math.floor(ageMs / 1000), isGrey };
