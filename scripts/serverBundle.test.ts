@@ -9,11 +9,10 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { startFeedServer } from '../server/testing/feedServer';
+import { HERE, startFeedServer } from '../server/testing/feedServer';
 import { startProcess } from '../server/testing/processes';
 import { bundleServer } from './serverBundle';
 
-const HERE = '/aircraft?lat=51.5&lon=-0.5&radiusNm=54';
 const folder = mkdtempSync(join(tmpdir(), 'package-'));
 const command = join(folder, 'node_modules/.bin/overhead-tracker');
 

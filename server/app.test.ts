@@ -6,9 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { precompress } from '../scripts/precompress';
 import { buildApp } from './app';
 import { parseFeed } from './feed/parse';
-import { feedText, ROW } from './testing/feedServer';
-
-const HERE = '/aircraft?lat=51.5&lon=-0.5&radiusNm=54';
+import { feedText, HERE, ROW } from './testing/feedServer';
 
 function sourcesOf(...rows) {
   const picture = parseFeed(feedText(rows, 1_700_000_000_000));

@@ -2,10 +2,15 @@ import { gzipSync } from 'node:zlib';
 import { describe, test, vi } from 'vitest';
 import { composeApp } from './compose';
 import { readSettings } from './settings';
-import { feedText, healthy, ROW, startFeedServer } from './testing/feedServer';
+import {
+  feedText,
+  HERE,
+  healthy,
+  ROW,
+  startFeedServer,
+} from './testing/feedServer';
 import { OFFLINE_ENV, startValkey } from './testing/processes';
 
-const HERE = '/aircraft?lat=51.5&lon=-0.5&radiusNm=54';
 const PATIENCE = { timeout: 50_000, interval: 500 };
 const log = vi.spyOn(console, 'error').mockReturnValue();
 

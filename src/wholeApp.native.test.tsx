@@ -15,15 +15,10 @@ import { PALETTES, TYPEFACES } from './shared/design/tokens';
 import { fakeBackend } from './testing/fakeBackend';
 import { applyNativeStyles } from './testing/nativeStyles';
 
-jest.mock('expo-iap/build/ExpoIapModule', () => {
-  const { store } = require('./device/billing/testing/fakeStore');
-  return {
-    __esModule: true,
-    default: store,
-    getNativeModule: () => store,
-    NATIVE_ERROR_CODES: {},
-  };
-});
+jest.mock(
+  'expo-iap/build/ExpoIapModule',
+  () => require('./device/billing/testing/fakeStore').iapModule,
+);
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

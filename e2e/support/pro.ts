@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
+import { AIRLINER, INBOUND } from '../../src/testing/flights';
 import type { App } from './fixture';
 
 export const PRO_DEVICES = ['billing', 'speaker', 'power', 'wakeLock'];
 
-export const SPEEDBIRD = {
-  icao24: '400a1b',
-  callsign: 'BAW117',
-  typeCode: 'A320',
-  distanceM: 2200,
-};
+export const SPEEDBIRD = AIRLINER;
+export const GLOBEMASTER = INBOUND;
 
 export const SHAMROCK = {
   icao24: '4ca001',
@@ -16,17 +13,6 @@ export const SHAMROCK = {
   typeCode: 'A320',
   bearingDeg: 270,
   distanceM: 6000,
-};
-
-export const GLOBEMASTER = {
-  icao24: 'ae1234',
-  typeCode: 'C17',
-  dbFlags: 1,
-  bearingDeg: 315,
-  distanceM: 70_000,
-  trackDeg: 135,
-  groundSpeedKt: 300,
-  altBaroFt: 15_000,
 };
 
 export function scriptAirliners({ standIn }: App, ...others) {

@@ -3,12 +3,11 @@ import { parseFeed } from '../../server/feed/parse';
 import { ROW as A, feedText } from '../../server/testing/feedServer';
 import { bannerEmergency } from '../../src/features/focus/emergency';
 import { emergencyLine } from '../../src/features/focus/wording';
+import { HOME } from '../../src/features/traffic/testing/flights';
 import { REACHES } from '../../src/features/visibility/reach';
 import { groundElevationM } from '../../src/shared/data/airports';
 import { travel } from '../../src/shared/geo/sphere';
 import { play } from './play';
-
-const HOME = { lat: 51.47, lon: -0.45, altM: 0 };
 
 /** The sky after each poll of feed rows, through the backend's parser. */
 function skies(polls, spot = HOME, reach = 'normal') {

@@ -19,6 +19,9 @@ export const ROW = {
   squawk: '1234',
 };
 
+/** A request whose area holds ROW. */
+export const HERE = '/aircraft?lat=51.5&lon=-0.5&radiusNm=54';
+
 export function feedText(rows: readonly unknown[], now = Date.now()): string {
   return JSON.stringify({ ac: rows, msg: 'No error', now });
 }

@@ -10,15 +10,10 @@ import {
 } from './testing/fakeStore';
 
 jest.mock('../../shared/crash/reports', () => ({ reportFault: jest.fn() }));
-jest.mock('expo-iap/build/ExpoIapModule', () => {
-  const { store } = require('./testing/fakeStore');
-  return {
-    __esModule: true,
-    default: store,
-    getNativeModule: () => store,
-    NATIVE_ERROR_CODES: {},
-  };
-});
+jest.mock(
+  'expo-iap/build/ExpoIapModule',
+  () => require('./testing/fakeStore').iapModule,
+);
 
 const onChange = jest.fn();
 let unwatch = jest.fn();

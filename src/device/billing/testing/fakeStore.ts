@@ -98,3 +98,11 @@ export const store = {
   finishTransaction: ({ purchaseToken }) => store.finish(purchaseToken),
   acknowledgePurchaseAndroid: (token) => store.finish(token),
 };
+
+/** Takes the place of `expo-iap/build/ExpoIapModule`. */
+export const iapModule = {
+  __esModule: true,
+  default: store,
+  getNativeModule: () => store,
+  NATIVE_ERROR_CODES: {},
+};

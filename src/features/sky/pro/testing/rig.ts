@@ -8,31 +8,13 @@ import { makeLocalSpeaker } from '../../../../device/speaker/local';
 import { makeLocalWakeLock } from '../../../../device/wake-lock/local';
 import { airportByIcao } from '../../../../shared/data/airports';
 import disk from '../../../../shared/storage/testing/fakeDisk';
+import { HOME } from '../../../traffic/testing/flights';
 import { EMPTY_SKY, stepSky } from '../../step';
-
-const HOME = { lat: 51.47, lon: -0.45, altM: 0 };
 
 export const MINUTE_S = 60;
 export const HOUR_S = 3600;
 
-/** In view at 34°. */
-export const AIRLINER = {
-  icao24: '400a1b',
-  callsign: 'BAW117',
-  typeCode: 'A320',
-  distanceM: 2200,
-};
-
-export const INBOUND = {
-  icao24: 'ae1234',
-  typeCode: 'C17',
-  dbFlags: 1,
-  bearingDeg: 315,
-  distanceM: 70_000,
-  trackDeg: 135,
-  groundSpeedKt: 300,
-  altBaroFt: 15_000,
-};
+export { AIRLINER, INBOUND } from '../../../../testing/flights';
 
 async function loadApp(devices, world) {
   const mocks = {
