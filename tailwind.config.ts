@@ -16,6 +16,9 @@ export default {
   ],
   presets: [require('nativewind/preset')],
   darkMode: 'media',
+  // Otherwise every element carries 50 variables, and restyling a frame is slow.
+  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: { preflight: false },
   theme: {
     colors: Object.fromEntries(
       Object.keys(PALETTES.light).map((hue) => [hue, `var(--${hue})`]),

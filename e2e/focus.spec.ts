@@ -175,7 +175,10 @@ test('the look arrow turns with the compass', async ({ page, app }) => {
   const arrow = page.getByTestId('look-arrow');
   await expect(arrow).toHaveAttribute('style', /rotate\(13[45](\.\d+)?deg\)/);
   await page.evaluate(() => window.localDevices.compass.point(90));
-  await expect(arrow).toHaveAttribute('style', /rotate\(4[45](\.\d+)?deg\)/);
+  await expect(arrow.locator('..')).toHaveAttribute(
+    'style',
+    /rotate\(-90deg\)/,
+  );
 });
 
 test('military and special-interest aircraft wear their badges', async ({

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { idleOf } from '../sky/outlook';
+import { lastPassed, whyEmpty } from '../sky/outlook';
 import { scene } from '../sky/testing/scene';
 import { seenAt } from '../traffic/testing/flights';
 import { closerThan } from './closer';
@@ -10,7 +10,7 @@ import {
   widenLabel,
 } from './wording';
 
-const why = (...args) => idleOf(scene(...args).sky).why;
+const why = (...args) => whyEmpty(scene(...args).sky);
 const line = (...args) => emptySkyLine(why(...args));
 const east = (trackDeg) => ({
   ...seenAt(6, 20_000),
@@ -47,26 +47,28 @@ test('no coverage is suggested only when the feed has nothing at all', () => {
 });
 
 test('an outage is not an empty sky', () => {
-  expect(idleOf(scene().send('fault', { fault: 'connection' }).sky)).toBeNull();
+  expect(
+    whyEmpty(scene().send('fault', { fault: 'connection' }).sky),
+  ).toBeNull();
 });
 
 test('"just passed" is the last focus, for two minutes', () => {
   const it = scene({ a: seenAt(9) }).set({ a: { onGround: true } });
-  expect(idleOf(it.wait(119).sky).justPassed.icao24).toBe('a');
-  expect(idleOf(it.wait(1).sky).justPassed).toBeNull();
+  expect(lastPassed(it.wait(119).sky).icao24).toBe('a');
+  expect(lastPassed(it.wait(1).sky)).toBeNull();
   expect(justPassedLine('BA 117', 'Boeing 777')).toBe(
     'Just passed: BA 117, Boeing 777',
   );
 });
 
 test('it is found too when the app was opened too late to see it', () => {
-  expect(idleOf(scene({ a: east(90) }).sky).justPassed.icao24).toBe('a');
-  expect(idleOf(scene({ a: east(270) }).sky).justPassed).toBeNull();
+  expect(lastPassed(scene({ a: east(90) }).sky).icao24).toBe('a');
+  expect(lastPassed(scene({ a: east(270) }).sky)).toBeNull();
 });
 
 test('one hidden by a change of preset has not passed', () => {
   expect(
-    idleOf(scene({ a: seenAt(9) }).look({ reach: 'near' }).sky).justPassed,
+    lastPassed(scene({ a: seenAt(9) }).look({ reach: 'near' }).sky),
   ).toBeNull();
 });
 

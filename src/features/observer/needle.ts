@@ -6,8 +6,6 @@ export interface Needle {
   readonly isSwinging: boolean;
 }
 
-export const NEEDLE_STEP_MS = 100;
-
 /** Android reports a still phone's noise in steps of just over 2°. */
 const WAKE_BEYOND_DEG = 3;
 const REST_WITHIN_DEG = 1;

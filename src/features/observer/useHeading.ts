@@ -1,11 +1,12 @@
-import { Easing, makeMutable, withTiming } from 'react-native-reanimated';
 import { create } from 'zustand';
 import { compass } from '../../device/compass';
 import type { CompassLack } from '../../device/compass/types';
 import type { Unwatch } from '../../device/types';
-import { wrapDeg } from '../../shared/geo/angles';
+import { signedDeg, wrapDeg } from '../../shared/geo/angles';
 import type { LatLon } from '../../shared/geo/sphere';
-import { NEEDLE_STEP_MS, type Needle, swing } from './needle';
+import { createAngle } from '../../shared/turning';
+import { STEP_MS } from '../../shared/turning/types';
+import { type Needle, swing } from './needle';
 import { COMPASS_LACKS } from './wording';
 
 export type CompassStatus =
@@ -15,11 +16,8 @@ export type CompassStatus =
 
 const SILENCE_MS = 3000;
 
-/** A little longer than a step, so that a late timer leaves no pause. */
-const EASE = { duration: NEEDLE_STEP_MS * 1.3, easing: Easing.linear };
-
 /** Degrees from true north, unwrapped. It means nothing unless live. */
-export const headingDeg = makeMutable(0);
+export const heading = createAngle();
 
 export const useCompassStatus = create<CompassStatus>(() => ({
   kind: 'waiting',
@@ -47,10 +45,9 @@ export function followCompass(place: LatLon): Unwatch {
   const silence = setTimeout(giveUp, SILENCE_MS, 'sensor');
 
   function step(): void {
-    const before = needle;
-    needle = swing(before, sampleDeg);
-    if (needle !== before) headingDeg.set(withTiming(needle.deg, EASE));
-    nextStep = needle.isSwinging ? setTimeout(step, NEEDLE_STEP_MS) : undefined;
+    needle = swing(needle, sampleDeg);
+    heading.setState(needle.deg);
+    nextStep = needle.isSwinging ? setTimeout(step, STEP_MS) : undefined;
   }
 
   const unwatch = compass.watch(place, (report) => {
@@ -59,8 +56,9 @@ export function followCompass(place: LatLon): Unwatch {
     if (!Number.isFinite(report.deg)) return;
     sampleDeg = report.deg;
     if (!isLive()) {
-      needle = { deg: wrapDeg(sampleDeg), isSwinging: false };
-      headingDeg.set(needle.deg);
+      const deg = needle.deg + signedDeg(sampleDeg - needle.deg);
+      needle = { deg, isSwinging: false };
+      heading.setState(deg);
       useCompassStatus.setState({ kind: 'live' }, true);
     } else if (nextStep === undefined) step();
   });

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { activity } from '../../device/activity';
 import { HEATHROW, phone } from '../../device/testing/fakeExpoLocation';
 import { usePreferences } from '../settings/usePreferences';
-import { currentHeadingDeg, headingDeg, useCompassStatus } from './useHeading';
+import { currentHeadingDeg, heading, useCompassStatus } from './useHeading';
 import { requestGps, useObserver } from './useObserver';
 import { useObserverService } from './useObserverService';
 
@@ -92,7 +92,7 @@ test('a turn past north ends on the last sample, with no render and no timer lef
   const renders = service.mock.calls.length;
   await after(() => phone.turnTo({ trueHeading: 20 }), 3000);
   expect(currentHeadingDeg()).toBeCloseTo(20);
-  expect(headingDeg.get()).toBeCloseTo(380);
+  expect(heading.getState()).toBeCloseTo(380);
   expect(service).toHaveBeenCalledTimes(renders);
   expect(jest.getTimerCount()).toBe(0);
 });

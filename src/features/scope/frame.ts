@@ -12,7 +12,7 @@ export interface Frame {
 }
 
 /** The labels' margins absorb a smaller turn of the dial. */
-export const RELAYOUT_DEG = 3;
+const RELAYOUT_DEG = 3;
 
 /** A routine tick may wait this long for the draw that is due anyway. */
 const PATIENCE_MS = 350;

@@ -3,11 +3,10 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import type { Frame } from './frame';
 import { clampZoom } from './lens';
 import { nextTap, type Tap } from './touch';
-import type { Turn } from './useTurn';
 
 interface Handlers {
   readonly lastFrame: () => Frame | null;
-  readonly upDeg: Turn['upDeg'];
+  readonly upDeg: () => number;
   readonly onPick: (icao24: string) => void;
   readonly onZoom: (zoom: number) => void;
 }
@@ -32,7 +31,7 @@ export function useScopeGesture(handlers: Handlers): ComposedGesture {
         if (!frame || !isDone) return;
         const middlePt = frame.plot.input.dial.sizePt / 2;
         const at = { x: x - middlePt, y: y - middlePt };
-        const touch = { at, upDeg: upDeg.get() };
+        const touch = { at, upDeg: upDeg() };
         lastTap = nextTap(lastTap, frame, touch, performance.now());
         if (lastTap.cluster[0]) onPick(lastTap.cluster[0]);
       });

@@ -12,18 +12,17 @@ export function passOf(state: SkyState): Pass | null {
   return forecastPass(viewpoint, focused, skyMs);
 }
 
-export interface Idle {
-  readonly why: EmptySky;
-  readonly justPassed: Aircraft | null;
+/** Null unless a fresh answer shows that nothing is in view. */
+export function whyEmpty(state: SkyState): EmptySky | null {
+  const { viewpoint, sightings, focused, health, skyMs } = state;
+  if (!viewpoint || focused || health.kind !== 'live') return null;
+  return explainEmptySky(viewpoint, sightings, skyMs);
 }
 
-/** Null unless a fresh answer shows that nothing is in view. */
-export function idleOf(state: SkyState): Idle | null {
+/** Null outside an empty, live sky. */
+export function lastPassed(state: SkyState): Aircraft | null {
   const { viewpoint, sightings, focused, focus, health, skyMs } = state;
   if (!viewpoint || focused || health.kind !== 'live') return null;
   const nowMs = skyMs - state.traffic.clockOffsetMs;
-  return {
-    why: explainEmptySky(viewpoint, sightings, skyMs),
-    justPassed: justPassed(viewpoint, sightings, focus, skyMs, nowMs),
-  };
+  return justPassed(viewpoint, sightings, focus, skyMs, nowMs);
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readingsOf } from './readout';
+import { READINGS, readingOf } from './readout';
 
 function read(position, aircraft, units = 'imperial') {
   const sighting = {
@@ -8,8 +8,8 @@ function read(position, aircraft, units = 'imperial') {
     bearingDeg: 359.7,
     distanceM: 22_224,
   };
-  return readingsOf(sighting, units).map(({ value, unit }) =>
-    `${value} ${unit}`.trim(),
+  return READINGS.map((reading) => readingOf(reading, sighting, units)).map(
+    ({ value, unit }) => `${value} ${unit}`.trim(),
   );
 }
 

@@ -10,9 +10,10 @@ import {
 import type { Sighting } from '../visibility/types';
 import { READOUT } from './wording';
 
-export interface Reading extends Measure {
-  readonly name: string;
-}
+export type Reading = keyof typeof READOUT;
+
+/** In the order shown. */
+export const READINGS = Object.keys(READOUT) as Reading[];
 
 const UNKNOWN: Measure = { value: '—', unit: '' };
 
@@ -26,30 +27,31 @@ function vertical(rateFpm: number, units: Units): Measure {
   return { value: arrow + value, unit };
 }
 
-export function readingsOf(sighting: Sighting, units: Units): Reading[] {
-  const { position, bearingDeg, distanceM } = sighting;
-  const { vertRateFpm, groundSpeedKt } = sighting.track.aircraft;
-  const altFt = position.altBaroFt ?? position.altGeomFt;
-  const reading = (
-    name: string,
+export function readingOf(
+  reading: Reading,
+  sighting: Sighting,
+  units: Units,
+): Measure {
+  const { position, bearingDeg, distanceM, track } = sighting;
+  const known = (
     amount: number | null,
     show: (amount: number, units: Units) => Measure,
-  ): Reading => ({
-    name,
-    ...(amount === null ? UNKNOWN : show(amount, units)),
-  });
-  return [
-    reading(READOUT.altitude, altFt, showAltitude),
-    reading(READOUT.vertical, vertRateFpm, vertical),
-    reading(READOUT.speed, groundSpeedKt, showSpeed),
-    reading(READOUT.track, position.trackDeg, (deg) => ({
-      value: degrees(deg),
-      unit: '',
-    })),
-    reading(READOUT.bearing, bearingDeg, (deg) => ({
-      value: degrees(deg),
-      unit: POINTS[octantOf(deg)],
-    })),
-    reading(READOUT.distance, distanceM, showDistance),
-  ];
+  ): Measure => (amount === null ? UNKNOWN : show(amount, units));
+  switch (reading) {
+    case 'altitude':
+      return known(position.altBaroFt ?? position.altGeomFt, showAltitude);
+    case 'vertical':
+      return known(track.aircraft.vertRateFpm, vertical);
+    case 'speed':
+      return known(track.aircraft.groundSpeedKt, showSpeed);
+    case 'track':
+      return known(position.trackDeg, (deg) => ({
+        value: degrees(deg),
+        unit: '',
+      }));
+    case 'bearing':
+      return { value: degrees(bearingDeg), unit: POINTS[octantOf(bearingDeg)] };
+    case 'distance':
+      return showDistance(distanceM, units);
+  }
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Words, type WordsProps } from './Words';
 
@@ -32,7 +32,7 @@ function widthEm(text: string): number {
 }
 
 /** One line of constant height that shrinks to its width, then wraps. */
-export function FitWords({
+export const FitWords = memo(function FitWords({
   children,
   maxPt,
   trailer,
@@ -61,4 +61,4 @@ export function FitWords({
       {trailer?.view}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { type AndroidSymbol, type SFSymbol, SymbolView } from 'expo-symbols';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import type { Hue } from '../design/tokens';
 import { usePalette } from '../design/usePalette';
@@ -34,7 +34,7 @@ interface GlyphProps {
   readonly sizePt?: number;
 }
 
-export function Glyph({
+export const Glyph = memo(function Glyph({
   name,
   hue = 'print',
   sizePt = 18,
@@ -57,4 +57,4 @@ export function Glyph({
       />
     </View>
   );
-}
+});

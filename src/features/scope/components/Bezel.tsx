@@ -1,21 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { TYPEFACES } from '../../../shared/design/tokens';
 import { usePalette } from '../../../shared/design/usePalette';
 import { POINTS } from '../../../shared/geo/angles';
+import { Turning } from '../../../shared/turning';
+import type { Angle } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
 import { linePath } from '../drawing/paths';
 import { polar } from '../projection';
-import type { TurnStyle } from '../useTurn';
 import { Canvas } from './Canvas';
 import { Pin } from './Pin';
-import { OWN_LAYER, squareAround } from './pivot';
+import { squareAround } from './pivot';
 
 interface BezelProps {
   readonly dial: Dial;
-  readonly upright: TurnStyle;
+  readonly up: Angle;
 }
 
 const CARDINALS = POINTS.filter((_, octant) => octant % 2 === 0);
@@ -25,7 +25,7 @@ const TICKS_DEG = Array.from({ length: 72 }, (_, index) => index * 5).filter(
 
 export const Bezel = memo(function Bezel({
   dial: { sizePt, facePt, markScale },
-  upright,
+  up,
 }: BezelProps): ReactElement {
   const palette = usePalette();
   const middlePt = (facePt + sizePt / 2) / 2;
@@ -60,7 +60,7 @@ export const Bezel = memo(function Bezel({
       </View>
       {CARDINALS.map((letter, quarter) => (
         <Pin key={letter} at={polar(quarter * 90, middlePt)}>
-          <Animated.View style={[squareAround(letterPt), OWN_LAYER, upright]}>
+          <Turning by={up} style={squareAround(letterPt)}>
             <Text
               allowFontScaling={false}
               style={{
@@ -73,7 +73,7 @@ export const Bezel = memo(function Bezel({
             >
               {letter}
             </Text>
-          </Animated.View>
+          </Turning>
         </Pin>
       ))}
     </>

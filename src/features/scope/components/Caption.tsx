@@ -1,18 +1,18 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
 import { Text, type TextStyle, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import {
   type Hue,
   type Palette,
   TYPEFACES,
 } from '../../../shared/design/tokens';
+import { Turning } from '../../../shared/turning';
+import type { Angle } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
 import type { Voice } from '../labels/requests';
 import type { Label } from '../labels/seating';
 import { DETAIL_PT, INSET_PT, LINE_PT, TITLE_PT } from '../labels/text';
-import type { TurnStyle } from '../useTurn';
-import { OWN_LAYER, PIVOT } from './pivot';
+import { PIVOT } from './pivot';
 
 const HUES: Readonly<Record<Voice, Hue>> = {
   ordinary: 'print',
@@ -29,16 +29,11 @@ const HUES: Readonly<Record<Voice, Hue>> = {
 /** Clear enough to read over, thin enough to show a blip beneath. */
 const PLATE_ALPHA = '99';
 
-const FADE_IN = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDuration: 250,
-};
-
 export interface CaptionProps {
   readonly label: Label;
   readonly dial: Dial;
   readonly palette: Palette;
-  readonly upright: TurnStyle;
+  readonly up: Angle;
 }
 
 function alignment(offsetPt: number): 'flex-start' | 'center' | 'flex-end' {
@@ -64,7 +59,7 @@ export const Caption = memo(function Caption({
   label: { request, seat },
   dial: { textScale, markScale },
   palette,
-  upright,
+  up,
 }: CaptionProps): ReactElement {
   const { title, detail, voice, widthPt, heightPt } = request;
   const { offset, leader } = seat;
@@ -75,7 +70,7 @@ export const Caption = memo(function Caption({
     backgroundColor: palette.panel + PLATE_ALPHA,
   };
   return (
-    <Animated.View style={[PIVOT, OWN_LAYER, FADE_IN, upright]}>
+    <Turning by={up} fadesIn style={PIVOT}>
       {leader && (
         <View
           style={{
@@ -133,6 +128,6 @@ export const Caption = memo(function Caption({
           </Text>
         )}
       </View>
-    </Animated.View>
+    </Turning>
   );
 }, readsSame);

@@ -6,8 +6,8 @@ import {
   useState,
 } from 'react';
 import { usePalette } from '../../../shared/design/usePalette';
+import type { Angle } from '../../../shared/turning/types';
 import type { DrawLoop } from '../drawLoop';
-import type { TurnStyle } from '../useTurn';
 import { Facing } from './Facing';
 import { Picture } from './Picture';
 import { Pin } from './Pin';
@@ -16,7 +16,7 @@ import { Tag } from './Tag';
 interface FaceProps {
   readonly frames: DrawLoop['frames'];
   readonly hasCompass: boolean;
-  readonly upright: TurnStyle;
+  readonly up: Angle;
 }
 
 const FACING_PT = 48;
@@ -28,7 +28,7 @@ const FACING_PT = 48;
 export function Face({
   frames,
   hasCompass,
-  upright,
+  up,
 }: FaceProps): ReactElement | null {
   const palette = usePalette();
   const [frame, setFrame] = useState(frames.getState);
@@ -40,6 +40,8 @@ export function Face({
   if (!frame) return null;
   const { plot, layout } = frame;
   const { dial } = plot.input;
+  // A steady order, so that a change of rank moves no view.
+  const labels = [...layout.labels].sort((a, b) => (a.key < b.key ? -1 : 1));
   return (
     <>
       {hasCompass && (
@@ -48,13 +50,13 @@ export function Face({
         </Pin>
       )}
       <Picture plot={plot} palette={palette} />
-      {layout.labels.map((label) => (
+      {labels.map((label) => (
         <Tag
           key={label.key}
           label={label}
           dial={dial}
           palette={palette}
-          upright={upright}
+          up={up}
         />
       ))}
     </>

@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useId } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { usePalette } from '../../../shared/design/usePalette';
-import { headingDeg } from '../../observer/useHeading';
+import { Turning } from '../../../shared/turning';
+import { heading } from '../../observer/useHeading';
 import { wedgePath } from '../drawing/paths';
 import { Canvas } from './Canvas';
-import { OWN_LAYER, squareAround } from './pivot';
+import { squareAround } from './pivot';
 
 const HALF_WIDTH_DEG = 28;
 
@@ -17,14 +17,8 @@ export const Facing = memo(function Facing({
 }): ReactElement {
   const { pencil } = usePalette();
   const id = useId();
-  const turning = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${headingDeg.get()}deg` }],
-  }));
   return (
-    <Animated.View
-      testID="scope-facing"
-      style={[squareAround(radiusPt), OWN_LAYER, turning]}
-    >
+    <Turning by={heading} style={squareAround(radiusPt)} testID="scope-facing">
       <Canvas radiusPt={radiusPt}>
         <Defs>
           <RadialGradient
@@ -46,6 +40,6 @@ export const Facing = memo(function Facing({
           fill={`url(#${id})`}
         />
       </Canvas>
-    </Animated.View>
+    </Turning>
   );
 });

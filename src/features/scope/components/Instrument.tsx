@@ -6,16 +6,16 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { Turning } from '../../../shared/turning';
 import type { Dial } from '../dial';
 import type { DrawLoop } from '../drawLoop';
 import { useScopeGesture } from '../useScopeGesture';
-import { useTurn } from '../useTurn';
+import { useUpAngle } from '../useUpAngle';
 import { useWheelZoom } from '../useWheelZoom';
 import { Bezel } from './Bezel';
 import { Face } from './Face';
 import { Pin } from './Pin';
-import { OWN_LAYER, PIVOT, squareAround } from './pivot';
+import { PIVOT, squareAround } from './pivot';
 import { Sweep } from './Sweep';
 
 interface InstrumentProps {
@@ -38,10 +38,10 @@ export const Instrument = memo(function Instrument({
   onZoom,
 }: InstrumentProps): ReactElement {
   const { sizePt, facePt } = dial;
-  const turn = useTurn(isHeadingUp, loop.turnTo);
+  const up = useUpAngle(isHeadingUp, loop.turnTo);
   const gesture = useScopeGesture({
     lastFrame: loop.lastFrame,
-    upDeg: turn.upDeg,
+    upDeg: up.getState,
     onPick,
     onZoom,
   });
@@ -62,17 +62,10 @@ export const Instrument = memo(function Instrument({
               className="rounded-full bg-panel"
               style={squareAround(facePt)}
             />
-            <Animated.View
-              testID="scope-turning"
-              style={[PIVOT, OWN_LAYER, turn.dial]}
-            >
-              <Bezel dial={dial} upright={turn.upright} />
-              <Face
-                frames={loop.frames}
-                hasCompass={hasCompass}
-                upright={turn.upright}
-              />
-            </Animated.View>
+            <Turning by={up} isReversed style={PIVOT} testID="scope-turning">
+              <Bezel dial={dial} up={up} />
+              <Face frames={loop.frames} hasCompass={hasCompass} up={up} />
+            </Turning>
             {isSweeping && <Sweep radiusPt={facePt} />}
           </Pin>
         </View>

@@ -5,7 +5,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { BLANK_AIRCRAFT } from '../../../../server/standin/script';
-import { headingDeg, useCompassStatus } from '../../observer/useHeading';
+import { heading, useCompassStatus } from '../../observer/useHeading';
 import { usePreferences } from '../../settings/usePreferences';
 import { EMPTY_SKY, stepSky } from '../../sky/step';
 import { Scope } from './Scope';
@@ -107,7 +107,7 @@ test('a tap picks a blip, and a screen reader picks from the list', () => {
 test('case 12: heading-up turns the dial as a view', () => {
   usePreferences.setState({ orientation: 'heading' });
   useCompassStatus.setState({ kind: 'live' }, true);
-  headingDeg.set(90);
+  heading.setState(90);
   show();
   expect(getAnimatedStyle(part('turning')).transform).toEqual([
     { rotate: '-90deg' },

@@ -1,20 +1,24 @@
-import { memo, type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
+  type CSSAnimationProperties,
+  useReducedMotion,
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { usePalette } from '../../../shared/design/usePalette';
 import { linePath, wedgePath } from '../drawing/paths';
 import { polar } from '../projection';
 import { Canvas } from './Canvas';
-import { OWN_LAYER, squareAround } from './pivot';
+import { squareAround } from './pivot';
 
-const ROUND = { duration: 9000, easing: Easing.linear };
+const ROUND = {
+  animationName: {
+    from: { transform: [{ rotate: '0deg' }] },
+    to: { transform: [{ rotate: '360deg' }] },
+  },
+  animationDuration: 9000,
+  animationTimingFunction: 'linear',
+  animationIterationCount: 'infinite',
+} satisfies CSSAnimationProperties;
 const WIDTH_DEG = 90;
 const SLICE_DEG = 1.5;
 /** SVG has no conic gradient, so thin slices make one. */
@@ -23,25 +27,18 @@ const SLICES = Array.from({ length: WIDTH_DEG / SLICE_DEG }, (_, index) => ({
   opacity: 0.26 * (((index + 1) * SLICE_DEG) / WIDTH_DEG) ** 2.2,
 }));
 
-/** Drawn once and turned on the UI thread. Reduced motion leaves it still. */
+/** Drawn once and turned with no script. Reduced motion leaves it still. */
 export const Sweep = memo(function Sweep({
   radiusPt,
 }: {
   readonly radiusPt: number;
 }): ReactElement {
   const { beacon } = usePalette();
-  const turnDeg = useSharedValue(0);
-  useEffect(() => {
-    turnDeg.set(withRepeat(withTiming(360, ROUND), -1));
-    return () => cancelAnimation(turnDeg);
-  }, [turnDeg]);
-  const turning = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${turnDeg.get()}deg` }],
-  }));
+  const isStill = useReducedMotion();
   return (
     <Animated.View
       testID="scope-sweep"
-      style={[squareAround(radiusPt), OWN_LAYER, turning]}
+      style={[squareAround(radiusPt), !isStill && ROUND]}
     >
       <Canvas radiusPt={radiusPt}>
         {SLICES.map(({ fromDeg, opacity }) => (

@@ -1,10 +1,4 @@
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
-
-/** Without its own compositor layer, a browser repaints a view to turn it. */
-export const OWN_LAYER = Platform.select<object>({
-  web: { willChange: 'transform' },
-  default: {},
-}) as ViewStyle;
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 export const { PIVOT } = StyleSheet.create({
   /** A point without size, for things to hang from and turn about. */

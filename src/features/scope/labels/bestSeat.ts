@@ -14,9 +14,14 @@ const LATER_COVER_SHARE = 0.25;
 const WORTH_MOVING = 2;
 
 /** What the label hides, and what its leader might be taken to point at. */
-export function coverCost({ room, stem }: Label, floor: Floor): number {
+export function coverCost(
+  { room, stem }: Label,
+  floor: Floor,
+  limit: number,
+): number {
   let total = 0;
   for (const { room: other, cost } of floor.clutter()) {
+    if (total >= limit) break;
     if (other.anchor === room.anchor) continue;
     if (touches(room, other, 0) || (stem && touches(stem, other, 0)))
       total += cost;
@@ -61,11 +66,11 @@ function futureCost({ room }: Label, floor: Floor): number {
 
 /** Stops counting at `limit`, since a dearer seat has already lost. */
 function costOf(label: Label, floor: Floor, limit: number): number {
-  let total =
-    label.seat.cost + coverCost(label, floor) + crossingCost(label, floor);
+  let total = label.seat.cost + crossingCost(label, floor);
   for (const claim of floor.claims.values()) {
     if (touches(label.room, claim, TAKE_GAP_PT)) total += EVICTION_COST;
   }
+  total += coverCost(label, floor, limit - total);
   return total >= limit ? total : total + futureCost(label, floor);
 }
 

@@ -51,7 +51,10 @@ function choose(
   const shown = was.isShown ? held : null;
   const isSettled = nowMs < was.reviewAtMs && (shown || need === 'spare');
   if (isGliding || isSettled) return shown;
-  if (held && (floor.isPacked || coverCost(held, floor) < HIDING_COST)) {
+  if (
+    held &&
+    (floor.isPacked || coverCost(held, floor, HIDING_COST) < HIDING_COST)
+  ) {
     return held;
   }
   const isTurned = Math.abs(signedDeg(upDeg - was.upDeg)) > TURNED_DEG;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -6,25 +6,41 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { type Layout, MIN_SCOPE_PT } from '../layout';
+import { useSky } from '../useSky';
 import { useSwipe } from '../useSwipe';
+import { Chips } from './Chips';
 import { SIZES } from './density';
+import { HeroCard } from './HeroCard';
+import { IdlePanel } from './IdlePanel';
+import { Readout } from './Readout';
+import { SkyScope } from './SkyScope';
 import { TopBar } from './TopBar';
 
 interface ArrangementProps {
   readonly layout: Layout;
-  readonly canSwipe: boolean;
-  readonly card: ReactNode;
-  readonly scope: ReactNode;
-  readonly readout: ReactNode;
-  readonly chips: ReactNode;
+  /** False in the background and behind a sheet. */
+  readonly isSeen: boolean;
 }
 
 const FADED_AT_PT = 320;
 
 /** Places the parts of Sky, and makes the card and the scope swipeable. */
-export function Arrangement(parts: ArrangementProps): ReactElement {
-  const { layout, canSwipe, readout, chips } = parts;
-  const { gap } = SIZES[layout.density];
+export function Arrangement({
+  layout,
+  isSeen,
+}: ArrangementProps): ReactElement {
+  const { density } = layout;
+  const canSwipe = useSky((sky) => sky.inView.length > 1);
+  const hasFocus = useSky((sky) => sky.focused !== null);
+  const readout = hasFocus ? (
+    <Readout density={density} />
+  ) : (
+    <IdlePanel density={density} />
+  );
+  const chips = (
+    <Chips canWrap={layout.kind === 'beside' && density !== 'compact'} />
+  );
+  const { gap } = SIZES[density];
   const shiftPt = useSharedValue(0);
   const following = useAnimatedStyle(() => ({
     opacity: Math.max(0.2, 1 - Math.abs(shiftPt.get()) / FADED_AT_PT),
@@ -32,7 +48,9 @@ export function Arrangement(parts: ArrangementProps): ReactElement {
   }));
   const card = (
     <GestureDetector gesture={useSwipe(shiftPt, canSwipe)} touchAction="pan-y">
-      <Animated.View style={following}>{parts.card}</Animated.View>
+      <Animated.View style={following}>
+        <HeroCard density={density} />
+      </Animated.View>
     </GestureDetector>
   );
   const scope = (
@@ -42,7 +60,7 @@ export function Arrangement(parts: ArrangementProps): ReactElement {
         className="flex-1"
         style={{ minHeight: MIN_SCOPE_PT }}
       >
-        {parts.scope}
+        <SkyScope isActive={isSeen} />
       </View>
     </GestureDetector>
   );
@@ -51,7 +69,7 @@ export function Arrangement(parts: ArrangementProps): ReactElement {
     return (
       <View className="grow flex-row gap-4 px-4">
         <View
-          className={`w-[42%] min-w-[320px] max-w-[560px] justify-center ${layout.density === 'compact' ? '' : 'gap-2'}`}
+          className={`w-[42%] min-w-[320px] max-w-[560px] justify-center ${density === 'compact' ? '' : 'gap-2'}`}
         >
           <TopBar />
           <View className={gap}>

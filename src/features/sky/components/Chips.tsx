@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Pill } from '../../../shared/components/Pill';
-import { closerThan } from '../../focus/closer';
-import type { EmergencySighting } from '../../focus/types';
-import { closerLine, unseenEmergencyLine } from '../../focus/wording';
-import { identify } from '../../identity/identify';
 import { ApproximateChip } from '../../observer/components/ApproximateChip';
-import { usePreferences } from '../../settings/usePreferences';
 import { MyViewChip } from '../../visibility/components/MyViewChip';
-import type { SkyState } from '../types';
-import { sendToSky } from '../useSky';
+import { useUnseenEmergencies } from '../useUnseenEmergencies';
 import { AlertChip } from './AlertChip';
+import { CloserChip, EmergencyChip } from './PickChips';
 
 interface ChipsProps {
-  readonly sky: SkyState;
-  readonly unseen: readonly EmergencySighting[];
   /** Otherwise all but emergencies share one row, which scrolls. */
   readonly canWrap: boolean;
 }
@@ -22,24 +14,15 @@ interface ChipsProps {
 const ROW_PT = 44;
 
 /** The most urgent first. An empty row keeps its room if the screen has any. */
-export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
-  const units = usePreferences((state) => state.units);
+export function Chips({ canWrap }: ChipsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const closer = closerThan(sky.focused, sky.inView);
-  const heard = closer && identify(closer.track.aircraft);
+  const unseen = useUnseenEmergencies();
   const row = (
     <View
       className={`flex-row items-center gap-x-2 ${canWrap ? 'min-h-[44px] flex-wrap' : 'px-4'}`}
     >
       <AlertChip />
-      {closer && heard && (
-        <Pill
-          glyph="sound"
-          label={closerLine(heard.type?.shortName ?? heard.title, closer)}
-          onPress={() => sendToSky({ kind: 'pick', icao24: closer.icao24 })}
-          testID="chip-closer"
-        />
-      )}
+      <CloserChip />
       <MyViewChip />
       <ApproximateChip />
     </View>
@@ -47,19 +30,8 @@ export function Chips({ sky, unseen, canWrap }: ChipsProps): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-x-2">
-        {unseen.map(({ sighting }) => (
-          <Pill
-            key={sighting.icao24}
-            look="amber"
-            glyph="alert"
-            label={unseenEmergencyLine(
-              identify(sighting.track.aircraft).title,
-              sighting,
-              units,
-            )}
-            onPress={() => sendToSky({ kind: 'pick', icao24: sighting.icao24 })}
-            testID="chip-emergency"
-          />
+        {unseen.map((sighting) => (
+          <EmergencyChip key={sighting.icao24} sighting={sighting} />
         ))}
       </View>
       {canWrap ? (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Press } from '../../../shared/components/Press';
@@ -8,25 +8,36 @@ import { openPaywall } from '../../pro/usePaywall';
 import { Pair, type RouteSize } from '../../routes/components/Pair';
 import { RouteLine } from '../../routes/components/RouteLine';
 import { useRoute } from '../../routes/useRoute';
-import type { Sighting } from '../../visibility/types';
 import { useFreeRoute } from '../pro/freeRoute';
+import { useSky } from '../useSky';
 import { LOCKED_ROUTE } from '../wording';
 
 interface GatedRouteProps {
-  readonly sighting: Sighting;
   readonly size: RouteSize;
 }
 
-export function GatedRoute({ sighting, size }: GatedRouteProps): ReactElement {
+export function GatedRoute({ size }: GatedRouteProps): ReactElement {
+  const sighting = useSky((sky) => sky.focused);
   const { pro } = useEntitlement();
   const isWithheld = useFreeRoute(
-    ({ isSpent, holder }) => isSpent && holder !== sighting.icao24,
+    ({ isSpent, holder }) => isSpent && holder !== sighting?.icao24,
   );
   // Pro has no route to offer for what is not an airline flight.
-  const isFlight = identify(sighting.track.aircraft).routeCallsign !== null;
+  const isFlight =
+    sighting !== null &&
+    identify(sighting.track.aircraft).routeCallsign !== null;
   const isLocked = !pro && isWithheld && isFlight;
   const route = useRoute(isLocked ? null : sighting);
-  if (!isLocked) return <RouteLine state={route} size={size} />;
+  return isLocked ? (
+    <LockedRoute size={size} />
+  ) : (
+    <RouteLine state={route} size={size} />
+  );
+}
+
+const LockedRoute = memo(function LockedRoute({
+  size,
+}: GatedRouteProps): ReactElement {
   return (
     // The compact row is 36 pt, so its 44 pt target overhangs by 4 each way.
     <Press
@@ -40,4 +51,4 @@ export function GatedRoute({ sighting, size }: GatedRouteProps): ReactElement {
       </View>
     </Press>
   );
-}
+});

@@ -2,24 +2,32 @@ import type { ReactElement } from 'react';
 import { backendAddress, useDemoChoice } from '../../../shared/api/backend';
 import { Pill } from '../../../shared/components/Pill';
 import type { Density } from '../layout';
-import type { Idle } from '../outlook';
-import type { SkyState } from '../types';
+import { whyEmpty } from '../outlook';
+import { useSky } from '../useSky';
 import { FAULTS, SKY } from '../wording';
 import { EmptyCard } from './EmptyCard';
 import { FocusCard } from './FocusCard';
 import { IdleCard } from './IdleCard';
 
 interface HeroCardProps {
-  readonly sky: SkyState;
-  readonly idle: Idle | null;
   readonly density: Density;
 }
 
-export function HeroCard({ sky, idle, density }: HeroCardProps): ReactElement {
-  const { focused, health, traffic } = sky;
+export function HeroCard({ density }: HeroCardProps): ReactElement {
+  const hasFocus = useSky((sky) => sky.focused !== null);
+  return hasFocus ? (
+    <FocusCard density={density} />
+  ) : (
+    <NoFocusCard density={density} />
+  );
+}
+
+function NoFocusCard({ density }: HeroCardProps): ReactElement {
+  const sky = useSky();
+  const { health, traffic } = sky;
   const isDemoChosen = useDemoChoice((demo) => demo.isChosen);
-  if (focused) return <FocusCard sighting={focused} density={density} />;
-  if (idle) return <IdleCard why={idle.why} density={density} />;
+  const why = whyEmpty(sky);
+  if (why) return <IdleCard why={why} density={density} />;
   if (!('fault' in health)) {
     return (
       <EmptyCard

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Aircraft } from '../../../shared/api/aircraft';
 import { FitWords } from '../../../shared/components/FitWords';
 import { Panel } from '../../../shared/components/Panel';
 import { justPassedLine } from '../../focus/wording';
@@ -9,19 +8,18 @@ import { ReachSegments } from '../../visibility/components/ReachSegments';
 import { REACHES } from '../../visibility/reach';
 import { limitsLine } from '../../visibility/wording';
 import type { Density } from '../layout';
+import { lastPassed } from '../outlook';
+import { useSky } from '../useSky';
 import { SIZES } from './density';
 
 interface IdlePanelProps {
-  readonly justPassed: Aircraft | null;
   readonly density: Density;
 }
 
 /** Takes the readout's place while nothing has the focus. */
-export function IdlePanel({
-  justPassed,
-  density,
-}: IdlePanelProps): ReactElement {
+export function IdlePanel({ density }: IdlePanelProps): ReactElement {
   const { reach, units } = usePreferences();
+  const justPassed = useSky(lastPassed);
   const passed = justPassed && identify(justPassed);
   const { readout, cuePt, detailPt } = SIZES[density];
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Glyph } from '../../../shared/components/Glyph';
-import { headingDeg, useCompassStatus } from '../../observer/useHeading';
+import { Turning } from '../../../shared/turning';
+import { heading, useCompassStatus } from '../../observer/useHeading';
 
 interface LookArrowProps {
   /** Null when the aircraft is straight up. */
@@ -16,23 +16,27 @@ export function LookArrow({
   sizePt,
 }: LookArrowProps): ReactElement {
   const hasCompass = useCompassStatus((status) => status.kind === 'live');
-  const turn = useAnimatedStyle(() => {
-    const facingDeg = hasCompass ? headingDeg.get() : 0;
-    const deg = bearingDeg === null ? 0 : bearingDeg - facingDeg;
-    return { transform: [{ rotate: `${deg}deg` }] };
-  });
+  const name = bearingDeg === null ? 'zenith' : 'arrow';
+  const arrow = (
+    <View
+      style={{ transform: [{ rotate: `${bearingDeg ?? 0}deg` }] }}
+      testID="look-arrow"
+    >
+      <Glyph name={name} hue="on-beacon" sizePt={Math.round(sizePt * 0.6)} />
+    </View>
+  );
   return (
     <View
       className="items-center justify-center rounded-full bg-hero-beacon"
       style={{ width: sizePt, height: sizePt }}
     >
-      <Animated.View style={turn} testID="look-arrow">
-        <Glyph
-          name={bearingDeg === null ? 'zenith' : 'arrow'}
-          hue="on-beacon"
-          sizePt={Math.round(sizePt * 0.6)}
-        />
-      </Animated.View>
+      {hasCompass && bearingDeg !== null ? (
+        <Turning by={heading} isReversed>
+          {arrow}
+        </Turning>
+      ) : (
+        arrow
+      )}
     </View>
   );
 }

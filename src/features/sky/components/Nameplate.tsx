@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { FitWords } from '../../../shared/components/FitWords';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Press } from '../../../shared/components/Press';
 import { Tags } from '../../identity/components/Tags';
-import type { Identity } from '../../identity/types';
+import { identify } from '../../identity/identify';
 import type { Density } from '../layout';
-import { sendToSky } from '../useSky';
-import { articleHint, SKY } from '../wording';
+import { sendToSky, useSky } from '../useSky';
+import { articleHint, cardSentence, SKY } from '../wording';
 import { SIZES } from './density';
 import { Reason } from './Reason';
 
 interface NameplateProps {
-  readonly identity: Identity;
-  readonly sentence: string;
   readonly density: Density;
 }
 
@@ -30,11 +29,16 @@ function act({ nativeEvent }: AccessibilityActionEvent): void {
   }
 }
 
-export const Nameplate = memo(function Nameplate({
-  identity,
-  sentence,
-  density,
-}: NameplateProps): ReactElement {
+export function Nameplate({ density }: NameplateProps): ReactElement | null {
+  const named = useSky(
+    useShallow(({ focused }) => {
+      if (!focused) return null;
+      const identity = identify(focused.track.aircraft);
+      return { identity, sentence: cardSentence(identity, focused) };
+    }),
+  );
+  if (!named) return null;
+  const { identity, sentence } = named;
   const { airline, title, type } = identity;
   const { titlePt, namePt } = SIZES[density];
   const name = { size: 'heading', maxPt: namePt } as const;
@@ -98,4 +102,4 @@ export const Nameplate = memo(function Nameplate({
       )}
     </View>
   );
-});
+}

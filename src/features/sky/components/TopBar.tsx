@@ -14,23 +14,32 @@ import { SKY } from '../wording';
 
 const MAX_FONT_SCALE = 1.2;
 
-function Pager(): ReactElement | null {
-  const place = useSky((sky) => sky.place);
-  const count = useSky((sky) => sky.inView.length);
-  if (place === 0) return null;
-  const step = (toward: 'nearer' | 'farther', side: 'previous' | 'next') => (
+interface StepProps {
+  readonly side: 'previous' | 'next';
+  readonly isAlone: boolean;
+}
+
+const Step = memo(function Step({ side, isAlone }: StepProps): ReactElement {
+  const toward = side === 'next' ? 'farther' : 'nearer';
+  return (
     <Pill
       label={SKY[side]}
       glyph={side}
       isGlyphOnly
-      isDisabled={count < 2}
+      isDisabled={isAlone}
       onPress={() => sendToSky({ kind: 'swipe', toward })}
       testID={`focus-${side}`}
     />
   );
+});
+
+function Pager(): ReactElement | null {
+  const place = useSky((sky) => sky.place);
+  const count = useSky((sky) => sky.inView.length);
+  if (place === 0) return null;
   return (
     <View className="-ml-1 flex-row items-center">
-      {step('nearer', 'previous')}
+      <Step side="previous" isAlone={count < 2} />
       <Words
         size="control"
         isTabular
@@ -40,7 +49,7 @@ function Pager(): ReactElement | null {
       >
         {placeLine(place, count)}
       </Words>
-      {step('farther', 'next')}
+      <Step side="next" isAlone={count < 2} />
     </View>
   );
 }
@@ -81,7 +90,7 @@ function Source(): ReactElement {
   );
 }
 
-export const TopBar = memo(function TopBar(): ReactElement {
+export function TopBar(): ReactElement {
   return (
     <View className="-mr-1 flex-row items-center gap-0.5">
       <Pager />
@@ -102,4 +111,4 @@ export const TopBar = memo(function TopBar(): ReactElement {
       />
     </View>
   );
-});
+}
