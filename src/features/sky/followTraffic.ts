@@ -1,6 +1,7 @@
 import { clock } from '../../device/clock';
 import { network } from '../../device/network';
 import type { Unwatch } from '../../device/types';
+import { unwatchAll } from '../../device/unwatchAll';
 import { useDemoChoice } from '../../shared/api/backend';
 import { distanceM } from '../../shared/geo/sphere';
 import { fetchTraffic } from '../traffic/fetchTraffic';
@@ -37,7 +38,9 @@ export function followTraffic(first: Viewpoint): Unwatch {
     sendToSky({ kind: 'restart' });
     poller.pollNow();
   };
-  const stops = [
+  return unwatchAll(
+    () => clearInterval(ticker),
+    poller.stop,
     network.watch((isOnline) => {
       if (wasOnline !== undefined) poller.pollNow();
       wasOnline = isOnline;
@@ -49,10 +52,5 @@ export function followTraffic(first: Viewpoint): Unwatch {
       if (distanceM(before.spot, viewpoint.spot) > ELSEWHERE_M) restart();
       else if (viewpoint.reach !== before.reach) poller.pollNow();
     }),
-  ];
-  return () => {
-    clearInterval(ticker);
-    poller.stop();
-    for (const stop of stops) stop();
-  };
+  );
 }

@@ -1,4 +1,5 @@
 import type { Unwatch } from '../../device/types';
+import { unwatchAll } from '../../device/unwatchAll';
 import { useObserver } from '../observer/useObserver';
 import { usePreferences } from '../settings/usePreferences';
 import { activeSectors } from '../visibility/myView';
@@ -18,11 +19,8 @@ function update(): void {
 
 export function followViewpoint(): Unwatch {
   update();
-  const stops = [
+  return unwatchAll(
     useObserver.subscribe(update),
     usePreferences.subscribe(update),
-  ];
-  return () => {
-    for (const stop of stops) stop();
-  };
+  );
 }

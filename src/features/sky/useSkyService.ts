@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { activity } from '../../device/activity';
+import { useEffect } from 'react';
+import { useIsOnScreen } from '../../device/useIsOnScreen';
 import { feelFocusChanges } from './feelFocusChanges';
 import { followTraffic } from './followTraffic';
 import { followViewpoint } from './followViewpoint';
@@ -7,8 +7,7 @@ import { sendToSky, useSky } from './useSky';
 
 /** Keeps the sky running while the app is on screen, and says whether it is. */
 export function useSkyService(isCovered: boolean): boolean {
-  const [isActive, setIsActive] = useState(false);
-  useEffect(() => activity.watch(setIsActive), []);
+  const isActive = useIsOnScreen();
   useEffect(followViewpoint, []);
   useEffect(feelFocusChanges, []);
   useEffect(() => sendToSky({ kind: 'sheet', isOpen: isCovered }), [isCovered]);

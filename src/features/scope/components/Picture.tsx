@@ -1,6 +1,6 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { Palette } from '../../../shared/design/tokens';
 import type { Layer } from '../drawing/layer';
@@ -9,14 +9,20 @@ import type { Plot } from '../plot';
 import { Canvas } from './Canvas';
 import { squareAround } from './pivot';
 
+/** The library's web path costs far more than the element that it ends in. */
+const [Shape, ID] =
+  Platform.OS === 'web'
+    ? (['path', 'data-testid'] as const)
+    : ([Path, 'testID'] as const);
+
 const Paint = memo(function Paint(
   layer: Layer & { readonly palette: Palette },
 ): ReactElement {
   const { d, fill, stroke, widthPt, dashPt, opacity = 1, palette } = layer;
   // A path's own `opacity` would make Android draw it through a spare bitmap.
   return (
-    <Path
-      testID={`scope-${layer.id}`}
+    <Shape
+      {...{ [ID]: `scope-${layer.id}` }}
       d={d}
       fill={fill ? palette[fill] : 'none'}
       fillOpacity={opacity * (layer.fillOpacity ?? 1)}
@@ -25,7 +31,7 @@ const Paint = memo(function Paint(
       strokeWidth={widthPt}
       strokeLinejoin="round"
       strokeLinecap={dashPt ? 'round' : 'butt'}
-      strokeDasharray={dashPt ? [0.01, dashPt] : undefined}
+      strokeDasharray={dashPt ? `0.01 ${dashPt}` : undefined}
     />
   );
 });

@@ -1,9 +1,7 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
-export const { PIVOT } = StyleSheet.create({
-  /** A point without size, for things to hang from and turn about. */
-  PIVOT: { position: 'absolute', width: 0, height: 0 },
-});
+/** A point without size, for things to hang from and turn about. */
+export const PIVOT = { position: 'absolute', width: 0, height: 0 } as const;
 
 export function squareAround(radiusPt: number): ViewStyle {
   return {
