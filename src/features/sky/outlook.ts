@@ -2,14 +2,19 @@ import type { Aircraft } from '../../shared/api/aircraft';
 import { explainEmptySky, justPassed } from '../focus/emptySky';
 import type { EmptySky } from '../focus/types';
 import { forecastPass } from '../visibility/pass';
-import type { Pass } from '../visibility/types';
+import type { Pass, Sighting } from '../visibility/types';
 import type { SkyState } from './types';
+
+/** A sighting is of one moment, and a touch or a render asks for it again. */
+const passes = new WeakMap<Sighting, Pass>();
 
 /** Null when there is no focus, or no fresh picture to forecast from. */
 export function passOf(state: SkyState): Pass | null {
   const { viewpoint, focused, health, skyMs } = state;
   if (!viewpoint || !focused || health.kind !== 'live') return null;
-  return forecastPass(viewpoint, focused, skyMs);
+  const pass = passes.get(focused) ?? forecastPass(viewpoint, focused, skyMs);
+  passes.set(focused, pass);
+  return pass;
 }
 
 /** Null unless a fresh answer shows that nothing is in view. */

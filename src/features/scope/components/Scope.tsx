@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useCompassStatus } from '../../observer/useHeading';
@@ -18,7 +18,7 @@ interface ScopeProps extends ScopeSky {
   readonly onPick: (icao24: string) => void;
 }
 
-export function Scope(props: ScopeProps): ReactElement {
+export const Scope = memo(function Scope(props: ScopeProps): ReactElement {
   const { viewpoint, inView, focused, marks, isGrey } = props;
   const { skyNowMs, isIdle, isActive, onPick } = props;
   const centre = usePreferences((state) => state.scopeCentre);
@@ -99,4 +99,4 @@ export function Scope(props: ScopeProps): ReactElement {
       )}
     </View>
   );
-}
+});

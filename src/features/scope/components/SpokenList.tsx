@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import type { Units } from '../../../shared/units';
 import { isTappable } from '../touch';
@@ -58,8 +58,7 @@ function isSameNews(a: SpokenListProps, b: SpokenListProps): boolean {
 export const SpokenList = memo(function SpokenList(
   props: SpokenListProps,
 ): ReactElement {
-  // Deferred, so that the card answers a tap first.
-  const { inView, marks, focused, units, onPick } = useDeferredValue(props);
+  const { inView, marks, focused, units, onPick } = props;
   const listed = [...inView.slice(0, MOST_ROWS), ...marks.slice(0, MOST_ROWS)];
   const unlisted = inView.length - MOST_ROWS;
   return (

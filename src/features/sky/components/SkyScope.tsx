@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { Scope } from '../../scope/components/Scope';
 import { useInboundMarks } from '../pro/raiseAlerts';
 import { sendToSky, skyNowMs, useSky } from '../useSky';
@@ -12,8 +12,9 @@ function pick(icao24: string): void {
   sendToSky({ kind: 'pick', icao24 });
 }
 
+/** Deferred, so that the card answers a tap first. */
 export function SkyScope({ isActive }: SkyScopeProps): ReactElement | null {
-  const { viewpoint, inView, focused, health } = useSky();
+  const { viewpoint, inView, focused, health } = useDeferredValue(useSky());
   const inbound = useInboundMarks();
   const unseen = useUnseenEmergencies();
   const marks = useMemo(
