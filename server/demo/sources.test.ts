@@ -10,7 +10,7 @@ import { aircraftSchema } from '../../src/shared/api/aircraft';
 import { groundElevationM } from '../../src/shared/data/airports';
 import { distanceM } from '../../src/shared/geo/sphere';
 import { M_PER_FT } from '../../src/shared/units';
-import { fly } from '../standin/motion';
+import { fly } from '../standin/fly';
 import { CYCLE_S, DEMO_MOMENTS_S } from './cast';
 import { HUBS } from './hubs';
 import { demoSources } from './sources';

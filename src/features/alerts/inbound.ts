@@ -25,8 +25,8 @@ export function inboundOf(
   if (!identify(track.aircraft).isNotable) return null;
 
   const aheadM = -distanceM * Math.cos((trackDeg - bearingDeg) * RAD_PER_DEG);
-  if (aheadM <= 0 || track.motion.speedMps <= 0) return null;
-  const aheadS = aheadM / track.motion.speedMps;
+  if (aheadM <= 0 || track.estimate.speedMps <= 0) return null;
+  const aheadS = aheadM / track.estimate.speedMps;
   const closest = {
     ...forecastAt(track, skyMs, aheadS),
     ...travel(position, trackDeg, aheadM),

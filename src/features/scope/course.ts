@@ -48,7 +48,7 @@ export function courseOf(
   { nowMs, project }: Plotting,
 ): Course | null {
   const { sighting, eased } = member;
-  if (isStale || eased.track.motion.speedMps === 0) return null;
+  if (isStale || eased.track.estimate.speedMps === 0) return null;
   const closestAtMs =
     last?.sighting === sighting
       ? last.closestAtMs

@@ -1,6 +1,6 @@
 import { RAD_PER_DEG, wrapDeg } from '../../shared/geo/angles';
 import { type LatLon, travel } from '../../shared/geo/sphere';
-import type { Height, Motion, Position, Track } from './types';
+import type { Estimate, Height, Position, Track } from './types';
 
 export const PREDICTS_FOR_S = 20;
 
@@ -15,13 +15,13 @@ function faded(forS: number, fadeS: number): number {
   return forS > 0 ? fadeS * (1 - Math.exp(-forS / fadeS)) : 0;
 }
 
-/** Where a motion leads. Backwards in time, the way is straight. */
-function flyOn(motion: Motion, forS: number, turningS: number): LatLon {
-  const { speedMps, courseDeg, turnDegPerS, turnFadeS, accelMps2 } = motion;
-  if (forS <= 0) return travel(motion, courseDeg, speedMps * forS);
+/** Where an estimate leads. Backwards in time, the way is straight. */
+function flyOn(estimate: Estimate, forS: number, turningS: number): LatLon {
+  const { speedMps, courseDeg, turnDegPerS, turnFadeS, accelMps2 } = estimate;
+  if (forS <= 0) return travel(estimate, courseDeg, speedMps * forS);
   const gainedM = accelMps2 * ACCEL_FADE_S * (forS - faded(forS, ACCEL_FADE_S));
   const pathM = speedMps * forS + gainedM;
-  if (pathM <= 0) return motion;
+  if (pathM <= 0) return estimate;
   // The chord of the path lies along its mean course, and is the shorter the
   // more the course varies. With a decaying turn both have a closed form.
   const meanLeft = turningS / forS;
@@ -30,7 +30,7 @@ function flyOn(motion: Motion, forS: number, turningS: number): LatLon {
   const wholeRad = wholeDeg * RAD_PER_DEG;
   const variance = wholeRad * wholeRad * (meanLeft2 - meanLeft * meanLeft);
   const chordDeg = courseDeg + wholeDeg * (1 - meanLeft);
-  return travel(motion, chordDeg, pathM / (1 + variance / 2));
+  return travel(estimate, chordDeg, pathM / (1 + variance / 2));
 }
 
 function climbedFt({ baroFt, geomFt, rateFpm }: Height, forS: number): number {
@@ -51,10 +51,10 @@ export function forecastAt(
   skyMs: number,
   aheadS: number,
 ): Position {
-  const { motion, height, pointingDeg } = track;
-  const flownS = ageS(motion.atMs, skyMs) + aheadS;
-  const turningS = faded(flownS, motion.turnFadeS);
-  const { lat, lon } = flyOn(motion, flownS, turningS);
+  const { estimate, height, pointingDeg } = track;
+  const flownS = ageS(estimate.atMs, skyMs) + aheadS;
+  const turningS = faded(flownS, estimate.turnFadeS);
+  const { lat, lon } = flyOn(estimate, flownS, turningS);
   const upFt = climbedFt(height, ageS(height.atMs, skyMs) + aheadS);
   return {
     lat,
@@ -62,9 +62,9 @@ export function forecastAt(
     altBaroFt: height.baroFt === null ? null : height.baroFt + upFt,
     altGeomFt: height.geomFt === null ? null : height.geomFt + upFt,
     trackDeg:
-      pointingDeg === null || motion.turnDegPerS === 0
+      pointingDeg === null || estimate.turnDegPerS === 0
         ? pointingDeg
-        : wrapDeg(pointingDeg + motion.turnDegPerS * turningS),
+        : wrapDeg(pointingDeg + estimate.turnDegPerS * turningS),
   };
 }
 

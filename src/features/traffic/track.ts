@@ -1,8 +1,8 @@
 import type { Aircraft } from '../../shared/api/aircraft';
+import { blendEstimate, startEstimate } from './estimate';
 import { couldFly, fixOf, isFrozen, withVelocity } from './fix';
 import { couldClimb, heightOf, withRate } from './height';
-import { blendMotion, startMotion } from './motion';
-import type { Fix, Motion, Track, TrailPoint } from './types';
+import type { Estimate, Fix, Track, TrailPoint } from './types';
 
 const TRAIL_MS = 180_000;
 /** Feeds round a position's age, so one fix comes back with nearby times. */
@@ -14,42 +14,42 @@ function pointOf({ lat, lon, atMs }: Fix): TrailPoint {
 
 export function startTrack(aircraft: Aircraft): Track {
   const fixAtMs = Date.parse(aircraft.lastSeenAt);
-  const motion = startMotion(fixOf(aircraft, fixAtMs));
+  const estimate = startEstimate(fixOf(aircraft, fixAtMs));
   return {
     aircraft,
     fixAtMs,
     pointingDeg: aircraft.trackDeg,
-    trail: [pointOf(motion)],
-    motion,
+    trail: [pointOf(estimate)],
+    estimate,
     height: heightOf(aircraft, fixAtMs),
     doubtedFix: null,
     doubtedHeight: null,
   };
 }
 
-function moved(track: Track, motion: Motion, trail: Track['trail']): Track {
-  const kept = trail.filter(({ atMs }) => motion.atMs - atMs <= TRAIL_MS);
+function moved(track: Track, estimate: Estimate, trail: Track['trail']): Track {
+  const kept = trail.filter(({ atMs }) => estimate.atMs - atMs <= TRAIL_MS);
   return {
     ...track,
-    fixAtMs: motion.atMs,
+    fixAtMs: estimate.atMs,
     pointingDeg: track.aircraft.trackDeg ?? track.pointingDeg,
-    trail: [...kept, pointOf(motion)],
-    motion,
+    trail: [...kept, pointOf(estimate)],
+    estimate,
     doubtedFix: null,
   };
 }
 
 function withPosition(track: Track, atMs: number): Track {
-  const { aircraft, motion, doubtedFix } = track;
+  const { aircraft, estimate, doubtedFix } = track;
   const fix = fixOf(aircraft, atMs);
-  if (isFrozen(motion.fix, fix)) return track;
-  if (couldFly(motion.fix, fix)) {
-    const whole = withVelocity(motion.fix, fix, aircraft);
-    return moved(track, blendMotion(motion, whole), track.trail);
+  if (isFrozen(estimate.fix, fix)) return track;
+  if (couldFly(estimate.fix, fix)) {
+    const whole = withVelocity(estimate.fix, fix, aircraft);
+    return moved(track, blendEstimate(estimate, whole), track.trail);
   }
   // The old position was the wrong one, and so was the trail that led to it.
   if (doubtedFix && couldFly(doubtedFix, fix)) {
-    return moved(track, startMotion(fix), [pointOf(doubtedFix)]);
+    return moved(track, startEstimate(fix), [pointOf(doubtedFix)]);
   }
   return { ...track, doubtedFix: fix };
 }

@@ -1,7 +1,7 @@
 import { RAD_PER_DEG } from '../../shared/geo/angles';
-import type { Motion } from './types';
+import type { Estimate } from './types';
 
-type Turn = Pick<Motion, 'turnDegPerS' | 'turnFadeS'>;
+type Turn = Pick<Estimate, 'turnDegPerS' | 'turnFadeS'>;
 
 /** Sideways: under the first a turn is mostly noise, past the second a glitch. */
 const WANDER_MPS2 = 0.25;

@@ -37,7 +37,7 @@ export interface AcrossFilter {
 }
 
 /** The filtered state at the time of the last accepted fix. */
-export interface Motion extends Fix {
+export interface Estimate extends Fix {
   /** That fix as it was reported. */
   readonly fix: Fix;
   readonly turnDegPerS: number;
@@ -65,7 +65,7 @@ export interface Track {
   readonly pointingDeg: number | null;
   /** Accepted fixes, oldest first. */
   readonly trail: readonly TrailPoint[];
-  readonly motion: Motion;
+  readonly estimate: Estimate;
   readonly height: Height;
   /** Impossible reports, set aside until the next one agrees. */
   readonly doubtedFix: Fix | null;

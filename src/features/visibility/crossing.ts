@@ -28,7 +28,8 @@ export function crossingOf(
   const { minElevationDeg, maxDistanceM } = REACHES[viewpoint.reach];
   const slope = Math.tan(minElevationDeg * RAD_PER_DEG);
   const climbMps = (Math.abs(track.height.rateFpm) * M_PER_FT) / 60;
-  const closingMps = SPEED_MARGIN * (track.motion.speedMps + climbMps / slope);
+  const closingMps =
+    SPEED_MARGIN * (track.estimate.speedMps + climbMps / slope);
   // It cannot reach the visible cone sooner, so the search can skip that far.
   const safeStepS = (seen: Look): number => {
     const upM = seen.slantM * Math.sin((seen.elevationDeg ?? 0) * RAD_PER_DEG);

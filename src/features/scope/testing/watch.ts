@@ -2,7 +2,7 @@ export { crowd } from '../../../../bench/scope/flights';
 
 import { play } from '../../../../scripts/replay/play';
 import type { FeedAnswer } from '../../../../server/feed/parse';
-import { fly } from '../../../../server/standin/motion';
+import { fly } from '../../../../server/standin/fly';
 import { createScript } from '../../../../server/standin/script';
 import { dialOf } from '../dial';
 import { nextFrame } from '../frame';

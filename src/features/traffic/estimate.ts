@@ -2,7 +2,7 @@ import { RAD_PER_DEG, signedDeg } from '../../shared/geo/angles';
 import { bearingDeg, distanceM, travel } from '../../shared/geo/sphere';
 import { filterAcross, filterAlong, START_ACROSS, startAlong } from './filters';
 import { TURN_FADE_S, turnOf } from './turn';
-import type { Fix, Motion } from './types';
+import type { Estimate, Fix } from './types';
 
 /** Across a longer gap, the last fix says nothing about this one. */
 const LONGEST_GAP_S = 25;
@@ -23,7 +23,7 @@ function within(value: number, most: number): number {
 }
 
 /** A track that starts again keeps what it has learned of its source. */
-export function startMotion(fix: Fix, before?: Motion): Motion {
+export function startEstimate(fix: Fix, before?: Estimate): Estimate {
   return {
     lat: fix.lat,
     lon: fix.lon,
@@ -40,11 +40,11 @@ export function startMotion(fix: Fix, before?: Motion): Motion {
 }
 
 /** Flies the last estimate up to a new fix, and weighs one against the other. */
-export function blendMotion(before: Motion, fix: Fix): Motion {
+export function blendEstimate(before: Estimate, fix: Fix): Estimate {
   const last = before.fix;
   const gapS = (fix.atMs - last.atMs) / 1000;
   if (gapS > LONGEST_GAP_S || last.speedMps === 0 || fix.speedMps === 0) {
-    return startMotion(fix, before);
+    return startEstimate(fix, before);
   }
 
   // Dead reckoning along the arc between the two reported velocities.
@@ -84,7 +84,7 @@ export function blendMotion(before: Motion, fix: Fix): Motion {
     fix.courseDeg + Math.atan2(across.shiftM, shiftM) / RAD_PER_DEG,
     Math.hypot(across.shiftM, shiftM),
   );
-  // No spreads: one shape for every motion keeps prediction fast without a JIT.
+  // No spreads: one shape for every estimate keeps prediction fast without a JIT.
   return {
     lat,
     lon,
