@@ -90,9 +90,10 @@ test('a turn past north ends on the last sample, with no render and no timer lef
   const service = await start(GRANTED);
   await after(() => phone.turnTo({ trueHeading: 350 }));
   const renders = service.mock.calls.length;
+  const fromDeg = heading.getState();
   await after(() => phone.turnTo({ trueHeading: 20 }), 3000);
   expect(currentHeadingDeg()).toBeCloseTo(20);
-  expect(heading.getState()).toBeCloseTo(380);
+  expect(heading.getState() - fromDeg).toBeCloseTo(30);
   expect(service).toHaveBeenCalledTimes(renders);
   expect(jest.getTimerCount()).toBe(0);
 });
