@@ -17,6 +17,8 @@ export interface Blip extends Point {
   readonly isStale: boolean;
   /** Of its fastest part, in points a second. */
   readonly speed: number;
+  /** Slow, in a packed sky: it moves once for each sighting, at no cost between. */
+  readonly isResting: boolean;
 }
 
 /** The lens now and a moment later, to tell how fast things cross the dial. */
@@ -24,6 +26,14 @@ export interface Plotting {
   readonly nowMs: number;
   readonly project: Project;
   readonly projectAhead: Project;
+}
+
+interface Dress {
+  readonly dial: Dial;
+  readonly crowdPt: number;
+  readonly isFocus: boolean;
+  readonly isGrey: boolean;
+  readonly mayRest: boolean;
 }
 
 export const AHEAD_MS = 250;
@@ -42,11 +52,6 @@ export function crowdSizePt(count: number, { markScale }: Dial): number {
   return Math.round(9.5 * shrink * markScale * 4) / 4;
 }
 
-/** In a packed sky these move once for each sighting, and cost nothing between. */
-export function isSlow({ speed, isFocus }: Blip): boolean {
-  return speed < SLOW_PT_PER_S && !isFocus;
-}
-
 export function speedOver(movedPt: number): number {
   return (movedPt * 1000) / AHEAD_MS;
 }
@@ -54,9 +59,8 @@ export function speedOver(movedPt: number): number {
 export function plotBlip(
   member: Member,
   { nowMs, project, projectAhead }: Plotting,
-  look: { dial: Dial; crowdPt: number; isFocus: boolean; isGrey: boolean },
+  { dial, crowdPt, isFocus, isGrey, mayRest }: Dress,
 ): Blip {
-  const { dial, crowdPt, isFocus, isGrey } = look;
   const pose = poseAt(member.eased, nowMs);
   const ahead = poseAt(member.eased, nowMs + AHEAD_MS);
   const at = project(pose);
@@ -65,6 +69,7 @@ export function plotBlip(
   const sizePt = isFocus && !isFramed ? 11 * dial.markScale : ownPt;
   const turnDeg = signedDeg((ahead.pointingDeg ?? 0) - (pose.pointingDeg ?? 0));
   const tipPt = Math.abs(turnDeg) * RAD_PER_DEG * sizePt;
+  const speed = speedOver(Math.max(apartPt(at, projectAhead(ahead)), tipPt));
   return {
     icao24: member.sighting.icao24,
     member,
@@ -77,7 +82,8 @@ export function plotBlip(
       : sizePt * (isFramed ? FRAME_PER_SIZE : 1),
     isFocus,
     isStale: isGrey || nowMs - member.eased.track.fixAtMs > STALE_MS,
-    speed: speedOver(Math.max(apartPt(at, projectAhead(ahead)), tipPt)),
+    speed,
+    isResting: mayRest && speed < SLOW_PT_PER_S && !isFocus,
   };
 }
 
@@ -92,5 +98,6 @@ export function withoutJump(blip: Blip, was: Point | undefined): Blip {
     x: was.x + (blip.x - was.x) * share,
     y: was.y + (blip.y - was.y) * share,
     speed: blip.speed + (stepPt - LONGEST_STEP_PT) / CATCH_UP_S,
+    isResting: false,
   };
 }

@@ -2,7 +2,6 @@ import {
   AHEAD_MS,
   type Blip,
   crowdSizePt,
-  isSlow,
   PACKED,
   plotBlip,
   speedOver,
@@ -87,20 +86,23 @@ export function nextPlot(
   const plotting = { nowMs, project, projectAhead };
   const crowdPt = crowdSizePt(roster.size, dial);
   const isSameSky = last?.input === input;
+  // Joining the resting blips between sightings would redraw them all.
+  const mayRest = roster.size > PACKED && !isSameSky;
   const blips: Blip[] = [];
   for (const [icao24, member] of roster) {
     const was = before.get(icao24);
-    if (
-      roster.size > PACKED &&
-      isSameSky &&
-      was?.member === member &&
-      isSlow(was)
-    ) {
+    if (isSameSky && was?.isResting && was.member === member) {
       blips.push(was);
       continue;
     }
     const isFocus = icao24 === focused?.icao24;
-    const blip = plotBlip(member, plotting, { dial, crowdPt, isFocus, isGrey });
+    const blip = plotBlip(member, plotting, {
+      dial,
+      crowdPt,
+      isFocus,
+      isGrey,
+      mayRest,
+    });
     blips.push(withoutJump(blip, was));
   }
   const focus = blips.find((blip) => blip.isFocus) ?? null;

@@ -1,5 +1,5 @@
 import type { Hue } from '../../../shared/design/tokens';
-import { type Blip, isSlow, PACKED } from '../blips';
+import type { Blip } from '../blips';
 import type { Dial } from '../dial';
 import type { Standing } from '../roster';
 import type { Layer } from './layer';
@@ -38,6 +38,18 @@ function bodyPath(blip: Blip): string {
   return outlinePath(SILHOUETTES[shape], blip, pointingDeg ?? 0, sizePt * fill);
 }
 
+const restingPaths = new WeakMap<Blip, { count: number; d: string }>();
+
+/** Resting blips outlive a draw, and between sightings their group only shrinks. */
+function bodiesPath(group: readonly [Blip, ...Blip[]]): string {
+  const [first] = group;
+  const known = restingPaths.get(first);
+  if (known?.count === group.length) return known.d;
+  const d = group.map(bodyPath).join('');
+  if (first.isResting) restingPaths.set(first, { count: group.length, d });
+  return d;
+}
+
 function paintOf(blip: Blip): string {
   const { standing, isOutOfView, opacity } = blip.member;
   const isPlain = standing === 'ordinary' && opacity === 1 && !isOutOfView;
@@ -58,7 +70,7 @@ function groupLayers(
   const opacity = fadeOf(first);
   const widthPt = 1.2 * dial.markScale;
   const isAmber = hue === 'amber-print' && !isOutOfView;
-  const d = group.map(bodyPath).join('');
+  const d = bodiesPath(group);
   const bodies: Layer = isOutOfView
     ? { id, d, stroke: hue, widthPt, opacity }
     : { id, d, fill: isAmber ? 'on-amber' : hue, opacity };
@@ -96,7 +108,7 @@ export function blipLayers(blips: readonly Blip[], dial: Dial): Layer[] {
     const level = levels.get(blip);
     let paint = paintOf(blip);
     if (level) paint += `-over-${level}`;
-    if (blips.length > PACKED && isSlow(blip)) paint += '-slow';
+    if (blip.isResting) paint += '-resting';
     const group = groups.get(paint);
     if (group) group.push(blip);
     else groups.set(paint, [blip]);
