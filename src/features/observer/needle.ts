@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/clamp';
 import { signedDeg } from '../../shared/geo/angles';
 
 export interface Needle {
@@ -18,6 +19,6 @@ export function swing(needle: Needle, sampleDeg: number): Needle {
   if (sizeDeg <= REST_WITHIN_DEG) {
     return { deg: needle.deg + gapDeg, isSwinging: false };
   }
-  const share = Math.min(0.6, Math.max(0.25, sizeDeg / 60));
+  const share = clamp(sizeDeg / 60, 0.25, 0.6);
   return { deg: needle.deg + gapDeg * share, isSwinging: true };
 }

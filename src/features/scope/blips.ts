@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/clamp';
 import { RAD_PER_DEG, signedDeg } from '../../shared/geo/angles';
 import { type Dial, FOCUS_RING_PT } from './dial';
 import { poseAt } from './easing';
@@ -48,7 +49,7 @@ const STALE_MS = 30_000;
 
 /** Silhouettes shrink as the sky fills, so that a crowd stays countable. */
 export function crowdSizePt(count: number, { markScale }: Dial): number {
-  const shrink = Math.min(1, Math.max(0.45, (12 / count) ** 0.26));
+  const shrink = clamp((12 / count) ** 0.26, 0.45, 1);
   return Math.round(9.5 * shrink * markScale * 4) / 4;
 }
 

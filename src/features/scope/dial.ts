@@ -1,3 +1,5 @@
+import { clamp } from '../../shared/clamp';
+
 export interface Dial {
   /** The diameter, bezel included. */
   readonly sizePt: number;
@@ -16,7 +18,7 @@ const RIM_GAP_PT = 7;
 const LARGEST_FONT_SCALE = 1.5;
 
 export function dialOf(sizePt: number, fontScale: number): Dial {
-  const markScale = Math.min(2, Math.max(0.85, (sizePt / PHONE_PT) ** 0.7));
+  const markScale = clamp((sizePt / PHONE_PT) ** 0.7, 0.85, 2);
   const facePt = sizePt / 2 - BEZEL_PT * markScale;
   return {
     sizePt,
@@ -24,8 +26,7 @@ export function dialOf(sizePt: number, fontScale: number): Dial {
     plotPt: facePt - RIM_GAP_PT * markScale,
     markScale,
     textScale:
-      Math.max(0.95, markScale) *
-      Math.min(LARGEST_FONT_SCALE, Math.max(1, fontScale)),
+      Math.max(0.95, markScale) * clamp(fontScale, 1, LARGEST_FONT_SCALE),
   };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/clamp';
 import { GLIDE_MS } from '../../shared/design/tokens';
 import { distanceM, type LatLon } from '../../shared/geo/sphere';
 import type { Reach } from '../settings/preferences';
@@ -24,7 +25,7 @@ export interface Glide {
 }
 
 export function clampZoom(zoom: number): number {
-  return Math.min(6, Math.max(1 / 12, zoom));
+  return clamp(zoom, 1 / 12, 6);
 }
 
 /** The aircraft at the centre, or null when the observer is. */

@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/clamp';
 import type { Traffic } from './types';
 
 type Clock = Pick<Traffic, 'clockOffsetMs' | 'laggingAnswers'>;
@@ -22,6 +23,6 @@ export function syncClock(traffic: Traffic, offsetMs: number): Clock {
     errorMs < -SLOWEST_ANSWER_MS ||
     laggingAnswers >= LAGGING_ANSWERS_FOR_STEP;
   if (hasStepped) return { clockOffsetMs: offsetMs, laggingAnswers: 0 };
-  const slewMs = Math.min(SLEW_MS, Math.max(-SLEW_MS, errorMs));
+  const slewMs = clamp(errorMs, -SLEW_MS, SLEW_MS);
   return { clockOffsetMs: traffic.clockOffsetMs + slewMs, laggingAnswers };
 }

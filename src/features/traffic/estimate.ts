@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/clamp';
 import { RAD_PER_DEG, signedDeg } from '../../shared/geo/angles';
 import { bearingDeg, distanceM, travel } from '../../shared/geo/sphere';
 import { filterAcross, filterAlong, START_ACROSS, startAlong } from './filters';
@@ -19,7 +20,7 @@ const TURNING_DEG_S = 1.4;
 const MOST_VEER_DEG = 60;
 
 function within(value: number, most: number): number {
-  return Math.min(most, Math.max(-most, value));
+  return clamp(value, -most, most);
 }
 
 /** A track that starts again keeps what it has learned of its source. */

@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/clamp';
 import type { AcrossFilter, AlongFilter } from './types';
 
 const FIX_VAR_M2 = 200;
@@ -36,9 +37,10 @@ export function filterAlong(
   const miss2 = aheadM ** 2 / missVarM2;
   // Following the median, not the mean, makes one wild fix count for little.
   const growth = miss2 > USUAL_MISS2 ? JITTER.growth : 1 / JITTER.growth;
-  const jitterVarS2 = Math.min(
+  const jitterVarS2 = clamp(
+    before.jitterVarS2 * growth,
+    JITTER.leastS2,
     JITTER.mostS2,
-    Math.max(JITTER.leastS2, before.jitterVarS2 * growth),
   );
   if (miss2 > LOST_MISS2) {
     return { along: startAlong(speedMps, jitterVarS2), shiftM: 0 };

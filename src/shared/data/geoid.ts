@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { wrapDeg } from '../geo/angles';
 import grid from './geoid.json';
 
@@ -6,7 +7,7 @@ export function geoidHeightM(lat: number, lon: number): number {
   const { stepDeg, heightsM } = grid;
   const y = (lat + 90) / stepDeg;
   const x = wrapDeg(lon) / stepDeg;
-  const south = Math.max(0, Math.min(heightsM.length - 2, Math.floor(y)));
+  const south = clamp(Math.floor(y), 0, heightsM.length - 2);
   const southM = along(heightsM[south], x);
   return southM + (along(heightsM[south + 1], x) - southM) * (y - south);
 }

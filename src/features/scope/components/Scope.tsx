@@ -1,6 +1,7 @@
 import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { clamp } from '../../../shared/clamp';
 import { useCompassStatus } from '../../observer/useHeading';
 import { usePreferences } from '../../settings/usePreferences';
 import { dialOf, fitDial } from '../dial';
@@ -78,7 +79,7 @@ export const Scope = memo(function Scope(props: ScopeProps): ReactElement {
             onZoom={setZoom}
           />
           <Knobs
-            scale={Math.min(1.3, Math.max(1, dial.markScale))}
+            scale={clamp(dial.markScale, 1, 1.3)}
             isFallback={hasNote}
             isZoomed={zoom !== 1}
             onZoom={setZoom}

@@ -1,3 +1,4 @@
+import { clamp } from '../../../shared/clamp';
 import type { Blip } from '../blips';
 import { foremost, importanceOf, isNoteworthy } from '../importance';
 import type { Plot } from '../plot';
@@ -27,7 +28,7 @@ const AREA_EACH = 7000;
 
 function mostLabels({ input: { dial } }: Plot): number {
   const area = Math.PI * (dial.facePt / dial.textScale) ** 2;
-  return Math.max(FEWEST, Math.min(MOST, Math.round(area / AREA_EACH)));
+  return clamp(Math.round(area / AREA_EACH), FEWEST, MOST);
 }
 
 /** Seats labels in order of importance. Ring labels take what room is left. */
