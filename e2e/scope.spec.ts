@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixture';
+import { turnOf } from './support/turn';
 
 const A = {
   icao24: '400a1b',
@@ -33,17 +34,6 @@ async function offsetOf(page, id) {
     x: Math.round(at.x - centre.x) || 0,
     y: Math.round(at.y - centre.y) || 0,
   };
-}
-
-/** The turn on screen, summed over the element and its ancestors. */
-function turnOf(locator) {
-  return locator.evaluate((element) => {
-    let matrix = new DOMMatrix();
-    for (let node = element; node; node = node.parentElement) {
-      matrix = new DOMMatrix(getComputedStyle(node).transform).multiply(matrix);
-    }
-    return Math.round((Math.atan2(matrix.b, matrix.a) * 180) / Math.PI) || 0;
-  });
 }
 
 const point = (page, deg) =>
@@ -193,7 +183,10 @@ test('the sweep turns while idle, and stands still under reduced motion', async 
   expect(await turnOf(part(page, 'sweep'))).toBe(0);
 });
 
-test('no label is cut short, whatever its letters', async ({ page, app }) => {
+test('no label outgrows the room kept for it, whatever its letters', async ({
+  page,
+  app,
+}) => {
   const callsigns = ['WWMW8888', 'IIL1JFE', 'QOQ4GNH', 'BPRSTZ0', 'ACDKUVXY'];
   app.standIn.setFlights(
     callsigns.map((callsign, index) => ({
@@ -209,7 +202,7 @@ test('no label is cut short, whatever its letters', async ({ page, app }) => {
   await expect(lines.filter({ hasText: '↓' })).toHaveCount(callsigns.length);
   const cut = await lines.evaluateAll((all) =>
     all
-      .filter((line) => line.scrollWidth > line.clientWidth)
+      .filter((line) => line.offsetWidth > line.parentElement.offsetWidth)
       .map((line) => line.textContent),
   );
   expect(cut).toEqual([]);

@@ -1,13 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Frame, looksSame, nextFrame } from './frame';
-import type { ScopeInput } from './types';
+import { type Frame, isUpToDate, looksSame, nextFrame } from './frame';
+import type { ScopeInput, ScopeSky, ScopeView, SkyFeed } from './types';
 
 export interface DrawLoop {
   /** Changes only when there is something new to see. */
   readonly frames: StoreApi<Frame | null>;
   readonly lastFrame: () => Frame | null;
   /** Draws whenever a frame is due, until the returned function is called. */
-  readonly run: (input: ScopeInput, skyNowMs: () => number) => () => void;
+  readonly run: (
+    sky: SkyFeed,
+    view: ScopeView,
+    skyNowMs: () => number,
+  ) => () => void;
   /** Tells the labels which bearing is at the top of the screen. */
   readonly turnTo: (upDeg: number) => void;
 }
@@ -24,29 +28,44 @@ export function createDrawLoop(): DrawLoop {
   let upDeg = 0;
   let onTurn: (() => void) | null = null;
 
-  const run: DrawLoop['run'] = (input, skyNowMs) => {
+  const run: DrawLoop['run'] = (sky, view, skyNowMs) => {
+    const inputOf = (now: ScopeSky | null): ScopeInput | null =>
+      now && { ...now, ...view };
+    let input = inputOf(sky.getState());
     let timer: ReturnType<typeof setTimeout> | undefined;
     let wakeMs = Number.POSITIVE_INFINITY;
-    function wakeAt(atMs: number): void {
+    function wakeAt(atMs: number, nowMs: number): void {
       if (atMs >= wakeMs) return;
       clearTimeout(timer);
       wakeMs = atMs;
-      timer = setTimeout(draw, Math.ceil(atMs - skyNowMs()));
+      timer = setTimeout(draw, Math.ceil(atMs - nowMs));
     }
     function draw(): void {
       wakeMs = Number.POSITIVE_INFINITY;
-      const frame = nextFrame(last, input, upDeg, skyNowMs());
+      if (!input) return;
+      const nowMs = skyNowMs();
+      const frame = nextFrame(last, input, upDeg, nowMs);
       if (!last || !looksSame(last, frame)) frames.setState(frame, true);
       last = frame;
-      wakeAt(frame.dueMs);
+      wakeAt(frame.dueMs, nowMs);
     }
-    onTurn = () => wakeAt(skyNowMs() + RELAYOUT_MS);
-    const isNewFocus =
-      last && last.plot.input.focused?.icao24 !== input.focused?.icao24;
-    if (isNewFocus) wakeAt(skyNowMs() + CARD_FIRST_MS);
-    else draw();
+    const unwatch = sky.subscribe((now, before) => {
+      input = inputOf(now);
+      const nowMs = skyNowMs();
+      if (last && input && isUpToDate(last, input, nowMs)) return;
+      const isNewFocus = now?.focused?.icao24 !== before?.focused?.icao24;
+      // The timer was set by a sky clock that an answer may since have corrected.
+      wakeMs = Number.POSITIVE_INFINITY;
+      wakeAt(nowMs + (isNewFocus ? CARD_FIRST_MS : 0), nowMs);
+    });
+    onTurn = () => {
+      const nowMs = skyNowMs();
+      wakeAt(nowMs + RELAYOUT_MS, nowMs);
+    };
+    draw();
     return () => {
       onTurn = null;
+      unwatch();
       clearTimeout(timer);
     };
   };

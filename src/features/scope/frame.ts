@@ -18,7 +18,7 @@ const RELAYOUT_DEG = 3;
 const PATIENCE_MS = 350;
 const VIEW_KEYS = ['viewpoint', 'dial', 'centre', 'units', 'zoom'] as const;
 
-function isUpToDate(
+export function isUpToDate(
   { plot, dueMs }: Frame,
   input: ScopeInput,
   nowMs: number,

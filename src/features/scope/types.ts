@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { Units } from '../../shared/units';
 import type { Preferences } from '../settings/preferences';
 import type { Sighting, Viewpoint } from '../visibility/types';
@@ -18,7 +19,10 @@ export interface ScopeSky {
   readonly isGrey: boolean;
 }
 
-export interface ScopeInput extends ScopeSky {
+/** Null until there is a viewpoint. */
+export type SkyFeed = Pick<StoreApi<ScopeSky | null>, 'getState' | 'subscribe'>;
+
+export interface ScopeView {
   readonly dial: Dial;
   readonly centre: Preferences['scopeCentre'];
   readonly units: Units;
@@ -26,3 +30,5 @@ export interface ScopeInput extends ScopeSky {
   readonly zoom: number;
   readonly isMotionReduced: boolean;
 }
+
+export type ScopeInput = ScopeSky & ScopeView;

@@ -13,11 +13,14 @@ export interface Angle extends StoreApi<number> {
   readonly eased?: SharedValue<number>;
 }
 
-export interface TurningProps {
+export interface Turn {
   readonly by: Angle;
   /** Turns anticlockwise. */
   readonly isReversed?: boolean;
   readonly fadesIn?: boolean;
+}
+
+export interface TurningProps extends Turn {
   readonly style?: Pick<
     ViewStyle,
     'position' | 'left' | 'top' | 'width' | 'height'

@@ -7,19 +7,20 @@ import {
 } from 'react';
 import { usePalette } from '../../../shared/design/usePalette';
 import type { Angle } from '../../../shared/turning/types';
+import type { Dial } from '../dial';
+import { inSteadyOrder } from '../drawing/caption';
 import type { DrawLoop } from '../drawLoop';
 import { Facing } from './Facing';
 import { Picture } from './Picture';
 import { Pin } from './Pin';
 import { Tag } from './Tag';
 
-interface FaceProps {
+export interface FaceProps {
+  readonly dial: Dial;
   readonly frames: DrawLoop['frames'];
   readonly hasCompass: boolean;
   readonly up: Angle;
 }
-
-const FACING_PT = 48;
 
 /**
  * The only part that renders for a draw. Its files use no classes, and their
@@ -27,6 +28,7 @@ const FACING_PT = 48;
  */
 export function Face({
   frames,
+  dial,
   hasCompass,
   up,
 }: FaceProps): ReactElement | null {
@@ -39,18 +41,15 @@ export function Face({
   );
   if (!frame) return null;
   const { plot, layout } = frame;
-  const { dial } = plot.input;
-  // A steady order, so that a change of rank moves no view.
-  const labels = [...layout.labels].sort((a, b) => (a.key < b.key ? -1 : 1));
   return (
     <>
       {hasCompass && (
         <Pin at={plot.observer}>
-          <Facing radiusPt={FACING_PT * dial.markScale} />
+          <Facing dial={dial} />
         </Pin>
       )}
       <Picture plot={plot} palette={palette} />
-      {labels.map((label) => (
+      {inSteadyOrder(layout.labels).map((label) => (
         <Tag
           key={label.key}
           label={label}

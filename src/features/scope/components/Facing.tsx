@@ -3,18 +3,21 @@ import { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { usePalette } from '../../../shared/design/usePalette';
 import { Turning } from '../../../shared/turning';
 import { heading } from '../../observer/useHeading';
+import type { Dial } from '../dial';
 import { wedgePath } from '../drawing/paths';
 import { Canvas } from './Canvas';
 import { squareAround } from './pivot';
 
+const RADIUS_PT = 48;
 const HALF_WIDTH_DEG = 28;
 
 /** Which way the user faces, as a beam from the observer's dot. */
 export const Facing = memo(function Facing({
-  radiusPt,
+  dial,
 }: {
-  readonly radiusPt: number;
+  readonly dial: Dial;
 }): ReactElement {
+  const radiusPt = RADIUS_PT * dial.markScale;
   const { pencil } = usePalette();
   const id = useId();
   return (

@@ -64,7 +64,7 @@ export const Instrument = memo(function Instrument({
             />
             <Turning by={up} isReversed style={PIVOT} testID="scope-turning">
               <Bezel dial={dial} up={up} />
-              <Face frames={loop.frames} hasCompass={hasCompass} up={up} />
+              <Face frames={loop.frames} {...{ dial, hasCompass, up }} />
             </Turning>
             {isSweeping && <Sweep radiusPt={facePt} />}
           </Pin>

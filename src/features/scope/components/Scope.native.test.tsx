@@ -4,6 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { createStore } from 'zustand/vanilla';
 import { BLANK_AIRCRAFT } from '../../../../server/standin/script';
 import { heading, useCompassStatus } from '../../observer/useHeading';
 import { usePreferences } from '../../settings/usePreferences';
@@ -52,12 +53,14 @@ function skyNow() {
 function show(changes = {}) {
   const { inView, focused } = skyNow();
   const props = {
-    viewpoint,
-    inView,
-    focused,
-    marks: [],
+    sky: createStore(() => ({
+      viewpoint,
+      inView,
+      focused,
+      marks: [],
+      isGrey: false,
+    })),
     skyNowMs: Date.now,
-    isGrey: false,
     isIdle: false,
     isActive: true,
     onPick: jest.fn(),

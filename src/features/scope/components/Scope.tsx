@@ -6,12 +6,13 @@ import { useCompassStatus } from '../../observer/useHeading';
 import { usePreferences } from '../../settings/usePreferences';
 import { dialOf, fitDial } from '../dial';
 import { createDrawLoop } from '../drawLoop';
-import type { ScopeSky } from '../types';
+import type { SkyFeed } from '../types';
 import { Instrument } from './Instrument';
 import { Knobs } from './Knobs';
 import { SpokenList } from './SpokenList';
 
-interface ScopeProps extends ScopeSky {
+interface ScopeProps {
+  readonly sky: SkyFeed;
   readonly skyNowMs: () => number;
   readonly isIdle: boolean;
   /** False in the background, where nothing is drawn. */
@@ -20,8 +21,7 @@ interface ScopeProps extends ScopeSky {
 }
 
 export const Scope = memo(function Scope(props: ScopeProps): ReactElement {
-  const { viewpoint, inView, focused, marks, isGrey } = props;
-  const { skyNowMs, isIdle, isActive, onPick } = props;
+  const { sky, skyNowMs, isIdle, isActive, onPick } = props;
   const centre = usePreferences((state) => state.scopeCentre);
   const units = usePreferences((state) => state.units);
   const wantsHeading =
@@ -40,19 +40,14 @@ export const Scope = memo(function Scope(props: ScopeProps): ReactElement {
 
   useEffect(() => {
     if (!isActive || !isMeasured) return;
-    const sky = { viewpoint, inView, focused, marks, isGrey };
     const view = { dial, centre, units, zoom, isMotionReduced };
-    return loop.run({ ...sky, ...view }, skyNowMs);
+    return loop.run(sky, view, skyNowMs);
   }, [
     loop,
     skyNowMs,
     isActive,
     isMeasured,
-    viewpoint,
-    inView,
-    focused,
-    marks,
-    isGrey,
+    sky,
     dial,
     centre,
     units,
@@ -66,7 +61,7 @@ export const Scope = memo(function Scope(props: ScopeProps): ReactElement {
       className="flex-1"
       onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
     >
-      <SpokenList {...{ inView, marks, focused, units, onPick }} />
+      <SpokenList {...{ sky, units, onPick }} />
       {isMeasured && (
         <View className="absolute items-center" style={frame}>
           <Instrument

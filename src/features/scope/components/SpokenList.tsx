@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import type { Units } from '../../../shared/units';
 import { isTappable } from '../touch';
-import type { ScopeSky } from '../types';
+import type { SkyFeed } from '../types';
+import { useSkyNews } from '../useSkyNews';
 import { fartherLine, SCOPE_WORDS, spokenRow } from '../wording';
 
 interface RowProps {
@@ -33,8 +34,8 @@ const Row = memo(function Row({
   );
 });
 
-interface SpokenListProps
-  extends Pick<ScopeSky, 'inView' | 'marks' | 'focused'> {
+interface SpokenListProps {
+  readonly sky: SkyFeed;
   readonly units: Units;
   readonly onPick: (icao24: string) => void;
 }
@@ -42,23 +43,12 @@ interface SpokenListProps
 /** Nobody listens further down; stepping the focus reaches the rest. */
 const MOST_ROWS = 20;
 
-/** Each answer renews the list; at each tick a screen reader would only chatter. */
-function isSameNews(a: SpokenListProps, b: SpokenListProps): boolean {
-  return (
-    a.focused?.track === b.focused?.track &&
-    a.marks[0]?.track === b.marks[0]?.track &&
-    a.inView.length === b.inView.length &&
-    a.marks.length === b.marks.length &&
-    a.units === b.units &&
-    a.onPick === b.onPick
-  );
-}
-
 /** Clear bands behind the dial: VoiceOver skips views without size or opacity. */
 export const SpokenList = memo(function SpokenList(
   props: SpokenListProps,
 ): ReactElement {
-  const { inView, marks, focused, units, onPick } = props;
+  const { sky, units, onPick } = props;
+  const { inView = [], marks = [], focused } = useSkyNews(sky) ?? {};
   const listed = [...inView.slice(0, MOST_ROWS), ...marks.slice(0, MOST_ROWS)];
   const unlisted = inView.length - MOST_ROWS;
   return (
@@ -91,4 +81,4 @@ export const SpokenList = memo(function SpokenList(
       )}
     </View>
   );
-}, isSameNews);
+});

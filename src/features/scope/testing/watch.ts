@@ -13,6 +13,14 @@ export const START_MS = Date.UTC(2026, 0, 1);
 /** A 390 pt screen less its margins. */
 export const PHONE = dialOf(358, 1);
 
+export const VIEW = {
+  dial: PHONE,
+  centre: 'aircraft',
+  units: 'imperial',
+  zoom: 1,
+  isMotionReduced: false,
+};
+
 export function viewpointOf(reach = 'normal', spot = HEATHROW) {
   return { spot, reach, sectors: null };
 }
@@ -24,11 +32,7 @@ export function inputOf({ viewpoint, inView, focused }, changes = {}) {
     focused,
     marks: [],
     isGrey: false,
-    dial: PHONE,
-    centre: 'aircraft',
-    units: 'imperial',
-    zoom: 1,
-    isMotionReduced: false,
+    ...VIEW,
     ...changes,
   };
 }

@@ -33,10 +33,6 @@ export function couldAlertFire(): boolean {
   return alertAllowance(isDemo) > 0 || useAlerts.getState().alerts.length > 0;
 }
 
-export function useInboundMarks(): readonly Sighting[] {
-  return useAlerts(({ marks }) => marks);
-}
-
 export function isUnderSheet(sky: SkyState): boolean {
   return sky.focus.pausedAtMs !== null;
 }

@@ -1,0 +1,64 @@
+import type { Palette } from '../../../shared/design/tokens';
+import { turnElement } from '../../../shared/turning/turnElement';
+import type { Angle } from '../../../shared/turning/types';
+import type { Dial } from '../dial';
+import {
+  hangsSame,
+  leaderStyle,
+  lineStyles,
+  pixelOf,
+  plateStyle,
+} from '../drawing/caption';
+import type { Label } from '../labels/seating';
+import type { Point } from '../types';
+import type { Part } from './keyed';
+import { pinAt, setStyle } from './style';
+
+function box(css: string, ...children: HTMLElement[]): HTMLElement {
+  const element = document.createElement('div');
+  element.style.cssText = css;
+  element.append(...children);
+  return element;
+}
+
+export function labelPart(
+  key: string,
+  dial: Dial,
+  palette: Palette,
+  up: Angle,
+): Part<Label> {
+  const [title, detail] = [box('white-space:pre'), box('white-space:pre')];
+  const plate = box('display:flex;flex-direction:column', title, detail);
+  const leader = box('');
+  const upright = box('', leader, plate);
+  const element = box('position:absolute', upright);
+  plate.dataset.testid = `scope-label-${key}`;
+
+  const ratio = devicePixelRatio;
+  let was: Label | undefined;
+  let wasAt: Point | undefined;
+  const show = (label: Label): void => {
+    const { request } = label;
+    const at = pixelOf(label, ratio);
+    if (at.x !== wasAt?.x || at.y !== wasAt.y) pinAt(element, at);
+    if (request.title !== was?.request.title) title.textContent = request.title;
+    if (request.detail !== was?.request.detail) {
+      detail.textContent = request.detail;
+    }
+    if (request.voice !== was?.request.voice) {
+      const styles = lineStyles(request.voice, dial, palette);
+      setStyle(title, styles.title);
+      setStyle(detail, styles.detail);
+    }
+    if (!was || !hangsSame(was, label)) {
+      setStyle(leader, leaderStyle(label, dial, palette));
+      setStyle(plate, plateStyle(label));
+    }
+    [was, wasAt] = [label, at];
+  };
+  return {
+    element,
+    show,
+    remove: turnElement(upright, { by: up, fadesIn: true }),
+  };
+}

@@ -1,0 +1,34 @@
+import { createStore } from 'zustand/vanilla';
+import type { Unwatch } from '../../device/types';
+import { unwatchAll } from '../../device/unwatchAll';
+import { unseenEmergencies } from '../focus/emergency';
+import type { ScopeSky } from '../scope/types';
+import { useAlerts } from './pro/raiseAlerts';
+import { useSky } from './useSky';
+
+/** What the scope draws. It is a store, so that a tick renders nothing. */
+export const scopeFeed = createStore<ScopeSky | null>(() => null);
+
+function refresh(): void {
+  const { viewpoint, sightings, inView, focused, health } = useSky.getState();
+  const unseen = unseenEmergencies(sightings).map(({ sighting }) => sighting);
+  const marks = [...new Set([...unseen, ...useAlerts.getState().marks])];
+  const isGrey =
+    health.kind === 'holding' ? health.isGrey : health.kind !== 'live';
+  scopeFeed.setState(
+    viewpoint && { viewpoint, inView, focused, marks, isGrey },
+    true,
+  );
+}
+
+export function feedScope(): Unwatch {
+  refresh();
+  return unwatchAll(
+    useSky.subscribe((now, before) => {
+      if (now.sightings !== before.sightings) refresh();
+    }),
+    useAlerts.subscribe((now, before) => {
+      if (now.marks !== before.marks) refresh();
+    }),
+  );
+}
