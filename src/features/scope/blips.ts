@@ -18,8 +18,6 @@ export interface Blip extends Point {
   readonly isStale: boolean;
   /** Of its fastest part, in points a second. */
   readonly speed: number;
-  /** Slow, in a packed sky: it moves once for each sighting, at no cost between. */
-  readonly isResting: boolean;
 }
 
 /** The lens now and a moment later, to tell how fast things cross the dial. */
@@ -32,9 +30,8 @@ export interface Plotting {
 interface Dress {
   readonly dial: Dial;
   readonly crowdPt: number;
-  readonly isFocus: boolean;
+  readonly focusIcao24: string | undefined;
   readonly isGrey: boolean;
-  readonly mayRest: boolean;
 }
 
 export const AHEAD_MS = 250;
@@ -44,7 +41,6 @@ export const PACKED = 80;
 const FRAME_PER_SIZE = 1.75;
 const LONGEST_STEP_PT = 1.45;
 const CATCH_UP_S = 0.3;
-const SLOW_PT_PER_S = 1.1;
 const STALE_MS = 30_000;
 
 /** Silhouettes shrink as the sky fills, so that a crowd stays countable. */
@@ -57,11 +53,21 @@ export function speedOver(movedPt: number): number {
   return (movedPt * 1000) / AHEAD_MS;
 }
 
+export function isStaleAt({ eased }: Member, nowMs: number): boolean {
+  return nowMs - eased.track.fixAtMs > STALE_MS;
+}
+
+export function isNoteworthy({ member, isFocus }: Blip): boolean {
+  return isFocus || member.standing !== 'ordinary';
+}
+
 export function plotBlip(
   member: Member,
   { nowMs, project, projectAhead }: Plotting,
-  { dial, crowdPt, isFocus, isGrey, mayRest }: Dress,
+  { dial, crowdPt, focusIcao24, isGrey }: Dress,
 ): Blip {
+  const { icao24 } = member.sighting;
+  const isFocus = icao24 === focusIcao24;
   const pose = poseAt(member.eased, nowMs);
   const ahead = poseAt(member.eased, nowMs + AHEAD_MS);
   const at = project(pose);
@@ -72,7 +78,7 @@ export function plotBlip(
   const tipPt = Math.abs(turnDeg) * RAD_PER_DEG * sizePt;
   const speed = speedOver(Math.max(apartPt(at, projectAhead(ahead)), tipPt));
   return {
-    icao24: member.sighting.icao24,
+    icao24,
     member,
     x: at.x,
     y: at.y,
@@ -82,9 +88,8 @@ export function plotBlip(
       ? FOCUS_RING_PT * dial.markScale
       : sizePt * (isFramed ? FRAME_PER_SIZE : 1),
     isFocus,
-    isStale: isGrey || nowMs - member.eased.track.fixAtMs > STALE_MS,
+    isStale: isGrey || isStaleAt(member, nowMs),
     speed,
-    isResting: mayRest && speed < SLOW_PT_PER_S && !isFocus,
   };
 }
 
@@ -99,6 +104,5 @@ export function withoutJump(blip: Blip, was: Point | undefined): Blip {
     x: was.x + (blip.x - was.x) * share,
     y: was.y + (blip.y - was.y) * share,
     speed: blip.speed + (stepPt - LONGEST_STEP_PT) / CATCH_UP_S,
-    isResting: false,
   };
 }

@@ -1,4 +1,5 @@
 import type { Plot } from './plot';
+import { isFading } from './roster';
 
 const FRAME_MS = 16;
 const FADE_STEP_MS = 50;
@@ -11,19 +12,17 @@ const CROWD = 100;
  * Each draw repaints the whole SVG, so the fastest blip sets the rate: a third
  * of a point a step in a quiet sky, and up to 1.3 in a crowd.
  */
-export function restMs({ blips, observerSpeed, glide }: Plot): number {
+export function restMs(plot: Plot): number {
+  const { blips, active, observerSpeed, glide } = plot;
   const crowding = Math.min(1, blips.length / CROWD);
   const shortestMs = FRAME_MS * Math.max(1, blips.length / CROWD);
   if (glide) return shortestMs;
   let speed = observerSpeed;
-  let isFading = false;
-  for (const { member, speed: own } of blips) {
-    speed = Math.max(speed, own);
-    isFading ||= member.isLeaving || member.opacity < 1;
-  }
+  for (const blip of active) speed = Math.max(speed, blip.speed);
+  const hasFade = active.some(({ member }) => isFading(member));
   const stepPt = 0.35 + 0.95 * crowding;
   const stepMs =
     speed < STILL_PT_PER_S ? Number.POSITIVE_INFINITY : (stepPt / speed) * 1000;
-  const fadeMs = isFading ? FADE_STEP_MS * (1 + 5 * crowding) : stepMs;
+  const fadeMs = hasFade ? FADE_STEP_MS * (1 + 5 * crowding) : stepMs;
   return Math.max(shortestMs, Math.min(stepMs, fadeMs));
 }

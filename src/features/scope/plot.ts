@@ -1,13 +1,6 @@
-import {
-  AHEAD_MS,
-  type Blip,
-  crowdSizePt,
-  PACKED,
-  plotBlip,
-  speedOver,
-  withoutJump,
-} from './blips';
+import { AHEAD_MS, type Blip, speedOver } from './blips';
 import { type Course, courseOf } from './course';
+import { type Crowd, nextCrowd } from './crowd';
 import { poseAt } from './easing';
 import {
   callsForGlide,
@@ -19,18 +12,16 @@ import {
 } from './lens';
 import { apartPt, type Lens, projector } from './projection';
 import { type Ring, ringsOf } from './rings';
-import { nextRoster, type Roster } from './roster';
+import { isFading, nextRoster } from './roster';
 import { type Trail, trailsOf } from './trails';
 import type { Point, ScopeInput } from './types';
 
 /** Everything that turns with the dial, north up. */
-export interface Plot {
+export interface Plot extends Crowd {
   readonly input: ScopeInput;
   readonly atMs: number;
-  readonly roster: Roster;
   readonly lens: Lens;
   readonly glide: Glide | null;
-  readonly blips: readonly Blip[];
   readonly focus: Blip | null;
   readonly observer: Point;
   /** In points a second. */
@@ -60,9 +51,14 @@ export function nextPlot(
   input: ScopeInput,
   nowMs: number,
 ): Plot {
-  const { dial, viewpoint, focused, isGrey } = input;
+  const { dial, viewpoint } = input;
   const elapsedMs = last ? Math.abs(nowMs - last.atMs) : 0;
-  const roster = nextRoster(last?.roster ?? new Map(), input, nowMs, elapsedMs);
+  const isSameSky =
+    last?.input === input &&
+    !last.active.some(({ member }) => isFading(member));
+  const roster = isSameSky
+    ? last.roster
+    : nextRoster(last?.roster ?? new Map(), input, nowMs, elapsedMs);
   const centre = roster.get(centredOn(input) ?? '');
   const lensAt = (atMs: number): Lens =>
     lensOn(centre ? poseAt(centre.eased, atMs) : viewpoint.spot, input);
@@ -80,45 +76,24 @@ export function nextPlot(
     last.input.dial !== dial ||
     elapsedMs > PAUSE_MS ||
     callsForGlide(last.input, input);
-  const before = new Map<string, Blip>();
-  if (!isReframed) for (const was of last.blips) before.set(was.icao24, was);
-
   const plotting = { nowMs, project, projectAhead };
-  const crowdPt = crowdSizePt(roster.size, dial);
-  const isSameSky = last?.input === input;
-  // Joining the resting blips between sightings would redraw them all.
-  const mayRest = roster.size > PACKED && !isSameSky;
-  const blips: Blip[] = [];
-  for (const [icao24, member] of roster) {
-    const was = before.get(icao24);
-    if (isSameSky && was?.isResting && was.member === member) {
-      blips.push(was);
-      continue;
-    }
-    const isFocus = icao24 === focused?.icao24;
-    const blip = plotBlip(member, plotting, {
-      dial,
-      crowdPt,
-      isFocus,
-      isGrey,
-      mayRest,
-    });
-    blips.push(withoutJump(blip, was));
-  }
-  const focus = blips.find((blip) => blip.isFocus) ?? null;
+  const crowd = nextCrowd(isReframed ? null : last, roster, input, plotting);
+  const focus = crowd.active.find((blip) => blip.isFocus) ?? null;
   const observer = project(viewpoint.spot);
   return {
     input,
     atMs: nowMs,
     roster,
+    active: crowd.active,
+    backdrop: crowd.backdrop,
+    blips: crowd.blips,
     lens,
     glide,
-    blips,
     focus,
     observer,
     observerSpeed: speedOver(apartPt(observer, projectAhead(viewpoint.spot))),
     rings: ringsOf(lens, input),
-    trails: trailsOf(blips, plotting),
+    trails: trailsOf(crowd.blips, plotting),
     course: focus && courseOf(last?.course ?? null, focus, viewpoint, plotting),
   };
 }

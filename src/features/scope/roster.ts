@@ -4,10 +4,8 @@ import { identify } from '../identity/identify';
 import type { Identity } from '../identity/types';
 import type { Sighting } from '../visibility/types';
 import { type EasedTrack, easeInto } from './easing';
-import type { ScopeSky } from './types';
-
-export type Standing =
-  'emergency' | 'military' | 'special' | 'operator' | 'ordinary';
+import { importanceOf } from './importance';
+import type { ScopeSky, Standing } from './types';
 
 /** An aircraft on the scope, whatever the lens. */
 export interface Member {
@@ -15,11 +13,13 @@ export interface Member {
   readonly eased: EasedTrack;
   readonly identity: Identity;
   readonly standing: Standing;
+  readonly importance: number;
   readonly isOutOfView: boolean;
   readonly isLeaving: boolean;
   readonly opacity: number;
 }
 
+/** By address, the most important first. */
 export type Roster = ReadonlyMap<string, Member>;
 
 const FADE_MS = 450;
@@ -33,44 +33,52 @@ export function standingOf(aircraft: Aircraft, identity: Identity): Standing {
   return identity.operator ? 'operator' : 'ordinary';
 }
 
+export function isFading({ isLeaving, opacity }: Member): boolean {
+  return isLeaving || opacity < 1;
+}
+
 export function nextRoster(
   last: Roster,
-  { inView, marks }: ScopeSky,
+  { inView, marks, focused }: ScopeSky,
   nowMs: number,
   elapsedMs: number,
 ): Roster {
   const fade = elapsedMs / FADE_MS;
-  const roster = new Map<string, Member>();
+  const members: Member[] = [];
+  const unseen = new Map(last);
   const enrol = (sighting: Sighting, isOutOfView: boolean): void => {
     const { icao24, track } = sighting;
     const was = last.get(icao24);
-    if (
-      was?.sighting === sighting &&
-      was.opacity === 1 &&
-      was.isOutOfView === isOutOfView &&
-      !was.isLeaving
-    ) {
-      roster.set(icao24, was);
-      return;
-    }
+    unseen.delete(icao24);
     const isSameFix = was?.eased.track === track;
     const identity = isSameFix ? was.identity : identify(track.aircraft);
-    roster.set(icao24, {
+    const standing = isSameFix
+      ? was.standing
+      : standingOf(track.aircraft, identity);
+    members.push({
       sighting,
       eased: easeInto(track, was?.eased, nowMs),
       identity,
-      standing: isSameFix ? was.standing : standingOf(track.aircraft, identity),
+      standing,
+      importance: importanceOf(sighting, standing, icao24 === focused?.icao24),
       isOutOfView,
       isLeaving: false,
       opacity: was ? Math.min(1, was.opacity + fade) : FIRST_OPACITY,
     });
   };
-  for (const sighting of marks) enrol(sighting, true);
   for (const sighting of inView) enrol(sighting, false);
-  for (const [icao24, was] of last) {
-    if (roster.has(icao24)) continue;
-    const opacity = was.isLeaving ? was.opacity - fade : was.opacity;
-    if (opacity > 0) roster.set(icao24, { ...was, isLeaving: true, opacity });
+  for (const mark of marks) {
+    if (!inView.some(({ icao24 }) => icao24 === mark.icao24)) enrol(mark, true);
   }
+  for (const was of unseen.values()) {
+    const opacity = was.isLeaving ? was.opacity - fade : was.opacity;
+    const importance = importanceOf(was.sighting, was.standing, false);
+    if (opacity > 0) {
+      members.push({ ...was, isLeaving: true, opacity, importance });
+    }
+  }
+  members.sort((a, b) => b.importance - a.importance);
+  const roster = new Map<string, Member>();
+  for (const member of members) roster.set(member.sighting.icao24, member);
   return roster;
 }

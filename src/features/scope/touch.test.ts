@@ -63,5 +63,5 @@ test('out of view, only an emergency can be tapped', () => {
   const taken = marked.plot.blips.map(
     (blip) => tap(blip, null, 0, marked).cluster,
   );
-  expect(taken).toEqual([[], ['400002']]);
+  expect(taken).toEqual([['400002'], []]);
 });

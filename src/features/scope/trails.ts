@@ -1,7 +1,6 @@
 import type { LatLon } from '../../shared/geo/sphere';
 import { type Blip, PACKED, type Plotting } from './blips';
 import { poseAt } from './easing';
-import { foremost } from './importance';
 import { between } from './projection';
 import type { Point } from './types';
 
@@ -52,7 +51,8 @@ export function trailsOf(
   blips: readonly Blip[],
   { nowMs, project }: Plotting,
 ): Trail[] {
-  return foremost(blips, blips.length > PACKED ? MOST_WHEN_PACKED : PACKED)
+  return blips
+    .slice(0, blips.length > PACKED ? MOST_WHEN_PACKED : PACKED)
     .filter(({ member }) => !member.isOutOfView && !member.isLeaving)
     .map((blip) => {
       const agesS = blip.isFocus ? FOCUS_TRAIL_AGES_S : TRAIL_AGES_S;

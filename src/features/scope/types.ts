@@ -10,6 +10,9 @@ export interface Point {
   readonly y: number;
 }
 
+export type Standing =
+  'emergency' | 'military' | 'special' | 'operator' | 'ordinary';
+
 export interface ScopeSky {
   readonly viewpoint: Viewpoint;
   readonly inView: readonly Sighting[];

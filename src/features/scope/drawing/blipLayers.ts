@@ -1,9 +1,10 @@
 import type { Hue } from '../../../shared/design/tokens';
+import type { Batch } from '../backdrop';
 import type { Blip } from '../blips';
 import type { Dial } from '../dial';
-import type { Standing } from '../roster';
+import type { Standing } from '../types';
 import type { Layer } from './layer';
-import { levelsOf, TOP_LEVEL } from './levels';
+import { FLAT, type Levels, TOP_LEVEL } from './levels';
 import { FRAMES, SILHOUETTES } from './outlines';
 import { circlePath, outlinePath } from './paths';
 
@@ -38,18 +39,6 @@ function bodyPath(blip: Blip): string {
   return outlinePath(SILHOUETTES[shape], blip, pointingDeg ?? 0, sizePt * fill);
 }
 
-const restingPaths = new WeakMap<Blip, { count: number; d: string }>();
-
-/** Resting blips outlive a draw, and between sightings their group only shrinks. */
-function bodiesPath(group: readonly [Blip, ...Blip[]]): string {
-  const [first] = group;
-  const known = restingPaths.get(first);
-  if (known?.count === group.length) return known.d;
-  const d = group.map(bodyPath).join('');
-  if (first.isResting) restingPaths.set(first, { count: group.length, d });
-  return d;
-}
-
 function paintOf(blip: Blip): string {
   const { standing, isOutOfView, opacity } = blip.member;
   const isPlain = standing === 'ordinary' && opacity === 1 && !isOutOfView;
@@ -70,7 +59,7 @@ function groupLayers(
   const opacity = fadeOf(first);
   const widthPt = 1.2 * dial.markScale;
   const isAmber = hue === 'amber-print' && !isOutOfView;
-  const d = bodiesPath(group);
+  const d = group.map(bodyPath).join('');
   const bodies: Layer = isOutOfView
     ? { id, d, stroke: hue, widthPt, opacity }
     : { id, d, fill: isAmber ? 'on-amber' : hue, opacity };
@@ -101,14 +90,17 @@ function groupLayers(
 const STACK = Object.keys(HUES);
 
 /** A few paths for any number of blips: one for each paint and level in use. */
-export function blipLayers(blips: readonly Blip[], dial: Dial): Layer[] {
-  const levels = levelsOf(blips);
+export function blipLayers(
+  name: string,
+  blips: readonly Blip[],
+  dial: Dial,
+  levels: Levels = FLAT,
+): Layer[] {
   const groups = new Map<string, [Blip, ...Blip[]]>();
   for (const blip of blips) {
     const level = levels.get(blip);
     let paint = paintOf(blip);
     if (level) paint += `-over-${level}`;
-    if (blip.isResting) paint += '-resting';
     const group = groups.get(paint);
     if (group) group.push(blip);
     else groups.set(paint, [blip]);
@@ -118,8 +110,18 @@ export function blipLayers(blips: readonly Blip[], dial: Dial): Layer[] {
     (levels.get(blip) ?? 0);
   return [...groups]
     .sort(([, [a]], [, [b]]) => height(a) - height(b))
-    .flatMap(([paint, group]) => {
-      const id = `${group[0].isFocus ? 'focus' : 'blips'}-${paint}`;
-      return groupLayers(id, group, dial, levels.has(group[0]));
-    });
+    .flatMap(([paint, group]) =>
+      groupLayers(`${name}-${paint}`, group, dial, levels.has(group[0])),
+    );
+}
+
+const batches = new WeakMap<Batch, Layer[]>();
+
+/** A batch outlives many draws, and is traced once. */
+export function batchLayers(batch: Batch, dial: Dial): Layer[] {
+  const layers =
+    batches.get(batch) ??
+    blipLayers(`blips-resting-${batch.slot}`, batch.blips, dial);
+  batches.set(batch, layers);
+  return layers;
 }

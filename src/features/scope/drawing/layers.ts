@@ -1,9 +1,10 @@
-import type { Blip } from '../blips';
+import { type Blip, PACKED } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
 import { centredOn } from '../lens';
 import type { Plot } from '../plot';
-import { blipLayers, hueOf } from './blipLayers';
+import { batchLayers, blipLayers, hueOf } from './blipLayers';
 import type { Layer } from './layer';
+import { FLAT, levelsOf } from './levels';
 import { circlePath, linePath, wedgePath } from './paths';
 import { trailLayers } from './trailLayers';
 
@@ -80,14 +81,17 @@ function focusRingLayers(focus: Blip, { input }: Plot): Layer[] {
 
 /** Bottom to top. */
 export function layersOf(plot: Plot): Layer[] {
-  const { blips, focus, observer, input } = plot;
+  const { blips, active, backdrop, focus, observer, input } = plot;
   const { dial } = input;
-  const others = blips.filter((blip) => blip !== focus);
+  const others = active.filter((blip) => blip !== focus);
+  const levels = blips.length > PACKED ? FLAT : levelsOf(others);
+  const resting = [...backdrop].sort((a, b) => a.slot - b.slot);
   const layers: Layer[] = [
     ...shadeLayers(plot),
     ...ringLayers(plot),
     ...trailLayers(plot),
-    ...blipLayers(others, dial),
+    ...resting.flatMap((batch) => batchLayers(batch, dial)),
+    ...blipLayers('blips', others, dial, levels),
     ...(focus ? courseLayers(focus, plot) : []),
     ...(focus ? focusRingLayers(focus, plot) : []),
     {
@@ -97,7 +101,7 @@ export function layersOf(plot: Plot): Layer[] {
       stroke: 'panel',
       widthPt: 2 * dial.markScale,
     },
-    ...blipLayers(focus ? [focus] : [], dial),
+    ...blipLayers('focus', focus ? [focus] : [], dial),
   ];
   return layers.filter(({ d }) => d !== '');
 }

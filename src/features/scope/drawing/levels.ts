@@ -1,7 +1,10 @@
-import { type Blip, PACKED } from '../blips';
+import type { Blip } from '../blips';
 import { apartPt } from '../projection';
 
 export const TOP_LEVEL = 3;
+
+export type Levels = ReadonlyMap<Blip, number>;
+export const FLAT: Levels = new Map();
 
 function heightFt({ member }: Blip): number {
   const { altBaroFt, altGeomFt } = member.sighting.position;
@@ -12,9 +15,8 @@ function heightFt({ member }: Blip): number {
  * The blips that lie over a lower one, and how many deep. Each level is drawn
  * with an edge, so that a cluster reads as aircraft and not as a blot.
  */
-export function levelsOf(blips: readonly Blip[]): Map<Blip, number> {
+export function levelsOf(blips: readonly Blip[]): Levels {
   const levels = new Map<Blip, number>();
-  if (blips.length > PACKED) return levels;
   const rising = [...blips].sort((a, b) => heightFt(a) - heightFt(b));
   for (const blip of rising) {
     for (const lower of rising) {

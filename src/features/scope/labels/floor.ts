@@ -1,6 +1,5 @@
-import { PACKED } from '../blips';
+import { isNoteworthy, PACKED } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
-import { foremost, isNoteworthy } from '../importance';
 import type { Plot } from '../plot';
 import { polar, rotator } from '../projection';
 import type { Point } from '../types';
@@ -68,7 +67,7 @@ export function floorOf(plot: Plot, upDeg: number): Floor {
     disc(polar(deg, edgePt), 7 * markScale),
   );
   taken.push(disc(observer, OBSERVER_DOT_PT * markScale));
-  const guarded = foremost(blips.filter(isNoteworthy), MOST_GUARDED);
+  const guarded = blips.slice(0, MOST_GUARDED).filter(isNoteworthy);
   for (const blip of guarded) taken.push(disc(blip, blip.radiusPt));
 
   let clutter: Clutter[] | undefined;

@@ -1,6 +1,5 @@
 import { clamp } from '../../../shared/clamp';
-import type { Blip } from '../blips';
-import { foremost, importanceOf, isNoteworthy } from '../importance';
+import { type Blip, isNoteworthy } from '../blips';
 import type { Plot } from '../plot';
 import { floorOf } from './floor';
 import {
@@ -43,13 +42,16 @@ export function nextLayout(
   const most = floor.isPacked
     ? Math.max(FEWEST, mostLabels(plot) - 4)
     : mostLabels(plot);
-  const aircraft = foremost(
-    plot.blips.filter(({ member }) => !member.isLeaving),
-    most * 3,
-    (blip) =>
-      importanceOf(blip) +
-      (before.get(blip.icao24)?.isShown ? INCUMBENT_DEG : 0),
-  );
+  const isShown = (blip: Blip): boolean =>
+    before.get(blip.icao24)?.isShown === true;
+  const worth = (blip: Blip): number =>
+    blip.member.importance + (isShown(blip) ? INCUMBENT_DEG : 0);
+  const aircraft = plot.active
+    .filter(
+      (blip, rank) =>
+        !blip.member.isLeaving && (rank < most * 3 || isShown(blip)),
+    )
+    .sort((a, b) => worth(b) - worth(a));
   const requests = new Map<Blip, Request>();
   const requestOf = (blip: Blip): Request => {
     const request = requests.get(blip) ?? blipRequest(blip, plot);

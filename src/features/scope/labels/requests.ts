@@ -3,8 +3,7 @@ import { OBSERVER_DOT_PT } from '../dial';
 import type { Plot } from '../plot';
 import { polar } from '../projection';
 import type { Ring } from '../rings';
-import type { Standing } from '../roster';
-import type { Point } from '../types';
+import type { Point, Standing } from '../types';
 import { SCOPE_WORDS } from '../wording';
 import {
   altitudeLine,

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { nextFrame } from './frame';
+import { audit } from './testing/audit';
+import { crowd, scripted, viewpointOf, watch } from './testing/watch';
+
+const frames = [...watch(scripted(crowd(300), 15), viewpointOf())];
+const last = frames.at(-1);
+const [resting] = last.plot.backdrop.at(-1).blips;
+
+function after(change) {
+  const input = { ...last.plot.input, ...change };
+  const { plot } = nextFrame(last, input, 0, Math.ceil(last.dueMs));
+  return plot.blips.filter(({ icao24 }) => icao24 === resting.icao24);
+}
+
+test('most of a packed sky rests, and each aircraft is drawn once, in small steps', () => {
+  const { active, blips } = last.plot;
+  expect(active.length).toBeLessThan(100);
+  expect(new Set(blips.map(({ icao24 }) => icao24)).size).toBe(300);
+  expect(blips).toHaveLength(300);
+  expect(audit(frames).longestStepPt).toBeLessThanOrEqual(1.5);
+  expect(audit(frames).astray).toBe(0);
+});
+
+test('nothing rests in a sky that is not packed', () => {
+  for (const { plot } of watch(scripted(crowd(80), 5), viewpointOf())) {
+    expect(plot.backdrop).toEqual([]);
+  }
+});
+
+test('a resting blip shows an emergency, the focus, an outage or its leaving at the next draw', () => {
+  const { inView } = last.plot.input;
+  const own = inView.find(({ icao24 }) => icao24 === resting.icao24);
+  const others = inView.filter((sighting) => sighting !== own);
+  const aircraft = { ...own.track.aircraft, squawk: '7700' };
+  const squawking = { ...own, track: { ...own.track, aircraft } };
+  expect(after({ inView: [...others, squawking] })).toMatchObject([
+    { member: { standing: 'emergency' } },
+  ]);
+  expect(after({ focused: own })).toMatchObject([{ isFocus: true }]);
+  expect(after({ isGrey: true })).toMatchObject([{ isStale: true }]);
+  expect(after({ inView: others })).toMatchObject([
+    { member: { isLeaving: true } },
+  ]);
+});
