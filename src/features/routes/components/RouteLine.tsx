@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Glyph } from '../../../shared/components/Glyph';
 import type { RouteState } from '../types';
 import { codeOf, NO_ROUTE, routeLabel, shortName } from '../wording';
@@ -17,8 +18,15 @@ interface RouteLineProps {
   readonly size: RouteSize;
 }
 
+function isSame(a: RouteLineProps, b: RouteLineProps): boolean {
+  return a.size === b.size && shallow(a.state, b.state);
+}
+
 /** Drawn on the hero card. */
-export function RouteLine({ state, size }: RouteLineProps): ReactElement {
+export const RouteLine = memo(function RouteLine({
+  state,
+  size,
+}: RouteLineProps): ReactElement {
   if (state.kind !== 'found') {
     return (
       <View testID="route-card" className="flex-row">
@@ -57,4 +65,4 @@ export function RouteLine({ state, size }: RouteLineProps): ReactElement {
       </View>
     </View>
   );
-}
+}, isSame);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Press } from '../../../shared/components/Press';
 import { useAnnouncement } from '../../../shared/components/useAnnouncement';
@@ -11,8 +12,10 @@ import { sendToSky, useSky } from '../useSky';
 import { ageLine, holdingLine, SKY } from '../wording';
 
 export function EmergencyBanner(): ReactElement | null {
-  const { inView, focused } = useSky();
-  const found = bannerEmergency(inView, focused);
+  const found = useSky(
+    useShallow(({ inView, focused }) => bannerEmergency(inView, focused)),
+  );
+  const focusIcao24 = useSky(({ focused }) => focused?.icao24);
   const who =
     found &&
     `${SKY.emergency} · ${identify(found.sighting.track.aircraft).title}`;
@@ -33,7 +36,7 @@ export function EmergencyBanner(): ReactElement | null {
               {what}
             </Words>
           </View>
-          {focused?.icao24 !== icao24 && <Glyph name="next" hue="on-amber" />}
+          {focusIcao24 !== icao24 && <Glyph name="next" hue="on-amber" />}
         </View>
       </Press>
     </View>

@@ -13,7 +13,8 @@ import { usePreferences } from '../../settings/usePreferences';
 import type { Density } from '../layout';
 import { SKY } from '../wording';
 import { EmptyCard } from './EmptyCard';
-import { Pointer } from './Pointer';
+import { LookArrow } from './LookArrow';
+import { Pointer, PointerLine } from './Pointer';
 
 interface IdleCardProps {
   readonly why: EmptySky;
@@ -25,11 +26,16 @@ function advice(why: EmptySky, density: Density): ReactElement | null {
     const { title, type } = identify(why.sighting.track.aircraft);
     return (
       <Pointer
-        bearingDeg={why.bearingDeg}
-        line={nextLine(title, type?.shortName ?? null)}
-        detail={emptySkyLine(why)}
+        arrow={<LookArrow bearingDeg={why.bearingDeg} density={density} />}
         density={density}
-      />
+      >
+        <PointerLine part="cue" density={density}>
+          {nextLine(title, type?.shortName ?? null)}
+        </PointerLine>
+        <PointerLine part="detail" density={density}>
+          {emptySkyLine(why)}
+        </PointerLine>
+      </Pointer>
     );
   }
   if (why.kind === 'blocked') {

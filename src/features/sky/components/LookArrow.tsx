@@ -3,40 +3,38 @@ import { View } from 'react-native';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Turning } from '../../../shared/turning';
 import { heading, useCompassStatus } from '../../observer/useHeading';
+import type { Density } from '../layout';
+import { discPt } from './density';
 
 interface LookArrowProps {
   /** Null when the aircraft is straight up. */
   readonly bearingDeg: number | null;
-  readonly sizePt: number;
+  readonly density: Density;
 }
 
 /** Points at the aircraft; with no compass, as on a north-up map. */
 export function LookArrow({
   bearingDeg,
-  sizePt,
+  density,
 }: LookArrowProps): ReactElement {
   const hasCompass = useCompassStatus((status) => status.kind === 'live');
-  const name = bearingDeg === null ? 'zenith' : 'arrow';
   const arrow = (
     <View
       style={{ transform: [{ rotate: `${bearingDeg ?? 0}deg` }] }}
       testID="look-arrow"
     >
-      <Glyph name={name} hue="on-beacon" sizePt={Math.round(sizePt * 0.6)} />
+      <Glyph
+        name={bearingDeg === null ? 'zenith' : 'arrow'}
+        hue="on-beacon"
+        sizePt={Math.round(discPt(density) * 0.6)}
+      />
     </View>
   );
-  return (
-    <View
-      className="items-center justify-center rounded-full bg-hero-beacon"
-      style={{ width: sizePt, height: sizePt }}
-    >
-      {hasCompass && bearingDeg !== null ? (
-        <Turning by={heading} isReversed>
-          {arrow}
-        </Turning>
-      ) : (
-        arrow
-      )}
-    </View>
+  return hasCompass && bearingDeg !== null ? (
+    <Turning by={heading} isReversed>
+      {arrow}
+    </Turning>
+  ) : (
+    arrow
   );
 }

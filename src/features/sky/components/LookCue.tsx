@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Words } from '../../../shared/components/Words';
 import { isNearSun } from '../../visibility/sun';
@@ -15,38 +14,45 @@ import { passOf } from '../outlook';
 import type { SkyState } from '../types';
 import { useSky } from '../useSky';
 import { LAST_POSITION } from '../wording';
-import { Pointer } from './Pointer';
+import { LookArrow } from './LookArrow';
+import { Pointer, PointerLine } from './Pointer';
 
 interface LookCueProps {
   readonly density: Density;
 }
 
-interface Cue {
-  readonly bearingDeg: number | null;
-  readonly line: string;
-  readonly detail: string;
-  readonly isSunny: boolean;
+const LINES = {
+  cue: ({ focused }: SkyState): string => (focused ? lookCue(focused) : ''),
+  detail: (sky: SkyState): string => {
+    const pass = passOf(sky);
+    return pass ? passLine(pass) : LAST_POSITION;
+  },
+};
+
+function Line(
+  props: LookCueProps & { readonly part: keyof typeof LINES },
+): ReactElement {
+  return <PointerLine {...props}>{useSky(LINES[props.part])}</PointerLine>;
 }
 
-function cueOf(sky: SkyState): Cue | null {
-  const { focused, viewpoint, skyMs } = sky;
-  if (!focused || !viewpoint) return null;
-  const pass = passOf(sky);
-  return {
-    bearingDeg: isStraightUp(focused) ? null : Math.round(focused.bearingDeg),
-    line: lookCue(focused),
-    detail: pass ? passLine(pass) : LAST_POSITION,
-    isSunny: isNearSun(viewpoint.spot, focused, skyMs),
-  };
+function Arrow({ density }: LookCueProps): ReactElement {
+  const bearingDeg = useSky(({ focused }) =>
+    focused && !isStraightUp(focused) ? Math.round(focused.bearingDeg) : null,
+  );
+  return <LookArrow bearingDeg={bearingDeg} density={density} />;
 }
 
-export function LookCue({ density }: LookCueProps): ReactElement | null {
-  const cue = useSky(useShallow(cueOf));
-  if (!cue) return null;
-  const { isSunny, ...pointing } = cue;
+/** Each part reads the sky itself, so a tick renders only what it changes. */
+export function LookCue({ density }: LookCueProps): ReactElement {
+  const isSunny = useSky(
+    ({ focused, viewpoint, skyMs }) =>
+      focused && viewpoint && isNearSun(viewpoint.spot, focused, skyMs),
+  );
   return (
     <View className="flex-row" testID="look-cue">
-      <Pointer {...pointing} density={density}>
+      <Pointer arrow={<Arrow density={density} />} density={density}>
+        <Line part="cue" density={density} />
+        <Line part="detail" density={density} />
         {isSunny && (
           <View className="flex-row items-center gap-1">
             <Glyph name="sun" hue="hero-print" sizePt={14} />

@@ -2,39 +2,53 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { FitWords } from '../../../shared/components/FitWords';
 import type { Density } from '../layout';
-import { SIZES } from './density';
-import { LookArrow } from './LookArrow';
+import { discPt, SIZES } from './density';
 
 interface PointerProps {
-  /** Null for straight up. */
-  readonly bearingDeg: number | null;
-  readonly line: string;
-  readonly detail: string;
+  readonly arrow: ReactNode;
   readonly density: Density;
-  readonly children?: ReactNode;
+  readonly children: ReactNode;
 }
 
 /** The arrow, and beside it the words on where to look. */
 export function Pointer({
-  bearingDeg,
-  line,
-  detail,
+  arrow,
   density,
   children,
 }: PointerProps): ReactElement {
-  const { cuePt, detailPt } = SIZES[density];
+  const sizePt = discPt(density);
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <LookArrow bearingDeg={bearingDeg} sizePt={Math.round(cuePt * 2.2)} />
-      <View className="flex-1">
-        <FitWords size="heading" hue="hero-print" maxPt={cuePt}>
-          {line}
-        </FitWords>
-        <FitWords size="note" hue="hero-pencil" maxPt={detailPt}>
-          {detail}
-        </FitWords>
-        {children}
+      <View
+        className="items-center justify-center rounded-full bg-hero-beacon"
+        style={{ width: sizePt, height: sizePt }}
+      >
+        {arrow}
       </View>
+      <View className="flex-1">{children}</View>
     </View>
+  );
+}
+
+interface PointerLineProps {
+  readonly part: keyof typeof PARTS;
+  readonly density: Density;
+  readonly children: string;
+}
+
+const PARTS = {
+  cue: { size: 'heading', hue: 'hero-print' },
+  detail: { size: 'note', hue: 'hero-pencil' },
+} as const;
+
+export function PointerLine({
+  part,
+  density,
+  children,
+}: PointerLineProps): ReactElement {
+  return (
+    <FitWords {...PARTS[part]} maxPt={SIZES[density][`${part}Pt`]}>
+      {children}
+    </FitWords>
   );
 }

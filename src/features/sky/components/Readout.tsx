@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Panel } from '../../../shared/components/Panel';
 import { Words } from '../../../shared/components/Words';
+import type { Measure } from '../../../shared/units';
 import { usePreferences } from '../../settings/usePreferences';
 import type { Density } from '../layout';
 import { READINGS, type Reading, readingOf } from '../readout';
@@ -18,16 +18,25 @@ interface FigureProps extends ReadoutProps {
   readonly reading: Reading;
 }
 
+interface PartProps {
+  readonly reading: Reading;
+  readonly part: keyof Measure;
+}
+
 /** The vertical rate has the longest unit, so its column is the widest. */
 const THREE_COLUMNS = ['w-[33%]', 'w-[39%]', 'w-[28%]'];
 const SMALL_NAME = { fontSize: 10, lineHeight: 13 };
 
-function Figure({ reading, density }: FigureProps): ReactElement | null {
+/** Bare text, so that a tick renders no view. */
+function Part({ reading, part }: PartProps): string {
   const units = usePreferences((state) => state.units);
-  const measure = useSky(
-    useShallow(({ focused }) => focused && readingOf(reading, focused, units)),
+  const text = useSky(({ focused }) =>
+    focused ? readingOf(reading, focused, units)[part] : '',
   );
-  if (!measure) return null;
+  return part === 'unit' && text ? ` ${text}` : text;
+}
+
+function Figure({ reading, density }: FigureProps): ReactElement {
   const fontSize = SIZES[density].figurePt;
   return (
     <Words
@@ -35,22 +44,13 @@ function Figure({ reading, density }: FigureProps): ReactElement | null {
       isTabular
       style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
     >
-      {measure.value}
-      <Unit unit={measure.unit} density={density} />
+      <Part reading={reading} part="value" />
+      <Words size={density === 'grand' ? 'body' : 'fine'} hue="pencil">
+        <Part reading={reading} part="unit" />
+      </Words>
     </Words>
   );
 }
-
-const Unit = memo(function Unit({
-  unit,
-  density,
-}: ReadoutProps & { readonly unit: string }): ReactElement {
-  return (
-    <Words size={density === 'grand' ? 'body' : 'fine'} hue="pencil">
-      {unit && ` ${unit}`}
-    </Words>
-  );
-});
 
 export function Readout({ density }: ReadoutProps): ReactElement {
   return (

@@ -48,3 +48,8 @@ export const SIZES: Readonly<Record<Density, Sizes>> = {
     gap: 'gap-5',
   },
 };
+
+/** The disc that holds the arrow. */
+export function discPt(density: Density): number {
+  return Math.round(SIZES[density].cuePt * 2.2);
+}
