@@ -41,17 +41,22 @@ function giveUp(lack: CompassLack): void {
 /** Sensors fall silent when still, so a timer finishes each swing. */
 export function followCompass(place: LatLon): Unwatch {
   let sampleDeg = 0;
-  let nextStep: ReturnType<typeof setTimeout> | undefined;
-  const silence = setTimeout(giveUp, SILENCE_MS, 'sensor');
+  let stepper: ReturnType<typeof setInterval> | undefined;
+  let hasReported = false;
+  const silence = setTimeout(() => hasReported || giveUp('sensor'), SILENCE_MS);
 
   function step(): void {
     needle = swing(needle, sampleDeg);
     heading.setState(needle.deg);
-    nextStep = needle.isSwinging ? setTimeout(step, STEP_MS) : undefined;
+    if (needle.isSwinging) stepper ??= setInterval(step, STEP_MS);
+    else {
+      clearInterval(stepper);
+      stepper = undefined;
+    }
   }
 
   const unwatch = compass.watch(place, (report) => {
-    clearTimeout(silence);
+    hasReported = true;
     if (report.kind === 'unavailable') return giveUp(report.lack);
     if (!Number.isFinite(report.deg)) return;
     sampleDeg = report.deg;
@@ -60,12 +65,12 @@ export function followCompass(place: LatLon): Unwatch {
       needle = { deg, isSwinging: false };
       heading.setState(deg);
       useCompassStatus.setState({ kind: 'live' }, true);
-    } else if (nextStep === undefined) step();
+    } else if (stepper === undefined) step();
   });
 
   return () => {
     unwatch();
     clearTimeout(silence);
-    clearTimeout(nextStep);
+    clearInterval(stepper);
   };
 }
