@@ -4,7 +4,7 @@ import { type Dial, FOCUS_RING_PT } from './dial';
 import { poseAt } from './easing';
 import { apartPt, type Project } from './projection';
 import type { Member } from './roster';
-import type { Point } from './types';
+import type { Point, ScopeInput } from './types';
 
 export interface Blip extends Point {
   readonly icao24: string;
@@ -27,7 +27,7 @@ export interface Plotting {
   readonly projectAhead: Project;
 }
 
-interface Dress {
+export interface Dress {
   readonly dial: Dial;
   readonly crowdPt: number;
   readonly focusIcao24: string | undefined;
@@ -44,9 +44,17 @@ const CATCH_UP_S = 0.3;
 const STALE_MS = 30_000;
 
 /** Silhouettes shrink as the sky fills, so that a crowd stays countable. */
-export function crowdSizePt(count: number, { markScale }: Dial): number {
+function crowdSizePt(count: number, { markScale }: Dial): number {
   const shrink = clamp((12 / count) ** 0.26, 0.45, 1);
   return Math.round(9.5 * shrink * markScale * 4) / 4;
+}
+
+export function dressOf(
+  { dial, focused, isGrey }: ScopeInput,
+  count: number,
+): Dress {
+  const crowdPt = crowdSizePt(count, dial);
+  return { dial, crowdPt, focusIcao24: focused?.icao24, isGrey };
 }
 
 export function speedOver(movedPt: number): number {

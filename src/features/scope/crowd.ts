@@ -1,66 +1,88 @@
-import { type Batch, restfulIn, settle, stillResting } from './backdrop';
 import {
   type Blip,
-  crowdSizePt,
+  type Dress,
+  dressOf,
+  PACKED,
   type Plotting,
   plotBlip,
   withoutJump,
 } from './blips';
-import type { Member, Roster } from './roster';
+import { fillLanes, LANES_EVERY, type Lane, looksSame } from './lanes';
+import type { Roster } from './roster';
 import type { ScopeInput } from './types';
 
 /** The blips of one roster. */
 export interface Crowd {
   readonly roster: Roster;
+  readonly dress: Dress;
+  /** Counts the draws, to give each lane its turn. */
+  readonly draw: number;
   /** Plotted at each draw, the most important first. */
   readonly active: readonly Blip[];
-  /** The rest of a packed sky, which costs nothing between its batches' turns. */
-  readonly backdrop: readonly Batch[];
-  /** The active ones, then the backdrop's. */
+  /** The rest of a packed sky, the slowest lane first. */
+  readonly lanes: readonly Lane[];
+  /** The active ones, then those of the lanes. */
   readonly blips: readonly Blip[];
 }
 
-function withAll(crowd: Omit<Crowd, 'blips'>): Crowd {
-  const { roster, active, backdrop } = crowd;
-  const blips = active.concat(...backdrop.map((batch) => batch.blips));
-  return { roster, active, backdrop, blips };
+function restingLanes(
+  last: Crowd,
+  next: Pick<Crowd, 'roster' | 'dress' | 'draw'>,
+  nowMs: number,
+): Lane[] {
+  const { roster, dress, draw } = next;
+  const resting = last.lanes.filter(({ every }) => draw % every !== 0);
+  if (roster === last.roster) return resting;
+  return roster.size > PACKED && isSameDress(dress, last.dress)
+    ? resting.filter((lane) => looksSame(lane, roster, nowMs))
+    : [];
+}
+
+function isSameDress(a: Dress, b: Dress): boolean {
+  return (
+    a.crowdPt === b.crowdPt &&
+    a.focusIcao24 === b.focusIcao24 &&
+    a.isGrey === b.isGrey
+  );
 }
 
 /** `last` is null after a change of lens, when blips may jump and none rests. */
 export function nextCrowd(
   last: Crowd | null,
   roster: Roster,
-  { dial, focused, isGrey }: ScopeInput,
+  input: ScopeInput,
   plotting: Plotting,
 ): Crowd {
-  const crowdPt = crowdSizePt(roster.size, dial);
-  const dress = { dial, crowdPt, isGrey, focusIcao24: focused?.icao24 };
-  const plot = (member: Member, was?: Blip): Blip =>
-    withoutJump(plotBlip(member, plotting, dress), was);
-  if (!last) {
-    const active = Array.from(roster.values(), (member) => plot(member));
-    return { roster, active, backdrop: [], blips: active };
-  }
-  if (roster === last.roster) {
-    const active = last.active.map((was) => plot(was.member, was));
-    return withAll({ roster, active, backdrop: last.backdrop });
-  }
+  const dress = dressOf(input, roster.size);
+  const draw = last ? last.draw + 1 : 0;
+  const resting = last
+    ? restingLanes(last, { roster, dress, draw }, plotting.nowMs)
+    : [];
+  const due = last?.lanes.filter((lane) => !resting.includes(lane)) ?? [];
 
-  const { nowMs } = plotting;
-  const now = { nowMs, roster, mayRest: restfulIn(roster), isGrey, crowdPt };
-  const kept = last.backdrop.filter((batch) => stillResting(batch, now));
-  const before = new Map<string, Blip | 'resting'>();
-  for (const was of last.active) before.set(was.icao24, was);
-  for (const batch of last.backdrop) {
-    const isKept = kept.includes(batch);
-    for (const was of batch.blips) {
-      before.set(was.icao24, isKept ? 'resting' : was);
-    }
-  }
   const plotted: Blip[] = [];
-  for (const member of roster.values()) {
-    const was = before.get(member.sighting.icao24);
-    if (was !== 'resting') plotted.push(plot(member, was));
+  for (const was of last?.active.concat(...due.map(({ blips }) => blips)) ??
+    []) {
+    const member = roster.get(was.icao24);
+    if (member)
+      plotted.push(withoutJump(plotBlip(member, plotting, dress), was));
   }
-  return withAll({ roster, ...settle(plotted, kept, now) });
+  if (roster !== last?.roster) {
+    roster.forEach((member, icao24) => {
+      if (last?.roster.has(icao24)) return;
+      plotted.push(plotBlip(member, plotting, dress));
+    });
+  }
+  plotted.sort((a, b) => b.member.importance - a.member.importance);
+
+  const open =
+    last && roster.size > PACKED
+      ? LANES_EVERY.filter(
+          (every) => !resting.some((lane) => lane.every === every),
+        )
+      : [];
+  const { active, lanes: filled } = fillLanes(plotted, open);
+  const lanes = [...resting, ...filled].sort((a, b) => b.every - a.every);
+  const blips = active.concat(...lanes.map((lane) => lane.blips));
+  return { roster, dress, draw, active, lanes, blips };
 }

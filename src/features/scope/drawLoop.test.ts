@@ -26,21 +26,29 @@ test('a moving sky draws until it is stopped', () => {
   expect(vi.getTimerCount()).toBe(0);
 });
 
-test('a still sky keeps no timer, and a turn that moves no label renders nothing', () => {
+test('a still sky keeps no timer, and a turn lays out its labels once', () => {
   const { loop, drawn } = running([]);
   expect(vi.getTimerCount()).toBe(0);
+  loop.turnTo(3);
   loop.turnTo(6);
   vi.advanceTimersByTime(1000);
-  expect(loop.lastFrame().layout.upDeg).toBe(6);
-  expect(drawn).not.toHaveBeenCalled();
+  expect(loop.frames.getState().layout.upDeg).toBe(6);
+  expect(drawn).toHaveBeenCalledOnce();
   expect(vi.getTimerCount()).toBe(0);
+});
+
+test('a wide turn does not wait', () => {
+  const { loop } = running([]);
+  loop.turnTo(-40);
+  vi.advanceTimersByTime(1);
+  expect(loop.frames.getState().layout.upDeg).toBe(-40);
 });
 
 test('a new sky wakes a still scope, until it is stopped', () => {
   const { loop, sky, stop } = running([]);
   sky.setState(inputOf(skyOf([{ distanceM: 2000 }])));
   vi.advanceTimersByTime(50);
-  expect(loop.lastFrame().plot.focus.icao24).toBe('400001');
+  expect(loop.frames.getState().plot.focus.icao24).toBe('400001');
   stop();
   sky.setState(inputOf(skyOf([])));
   expect(vi.getTimerCount()).toBe(0);

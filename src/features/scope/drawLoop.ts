@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Frame, isUpToDate, looksSame, nextFrame } from './frame';
+import { type Frame, isUpToDate, nextFrame } from './frame';
 import type { ScopeInput, ScopeSky, ScopeView, SkyFeed } from './types';
 
 export interface DrawLoop {
   /** Changes only when there is something new to see. */
   readonly frames: StoreApi<Frame | null>;
-  readonly lastFrame: () => Frame | null;
   /** Draws whenever a frame is due, until the returned function is called. */
   readonly run: (
     sky: SkyFeed,
@@ -16,17 +15,17 @@ export interface DrawLoop {
   readonly turnTo: (upDeg: number) => void;
 }
 
-/** A turning dial lays out its labels no more often than this. */
-const RELAYOUT_MS = 120;
+/** Labels are laid out again this long after a turn, or at once after a wide one. */
+const RELAYOUT_MS = 400;
+const WIDE_TURN_DEG = 15;
 /** A new focus reaches the card two frames before the scope starts to glide. */
 const CARD_FIRST_MS = 32;
 
 /** No timer runs while nothing moves. */
 export function createDrawLoop(): DrawLoop {
   const frames = createStore<Frame | null>(() => null);
-  let last: Frame | null = null;
   let upDeg = 0;
-  let onTurn: (() => void) | null = null;
+  let onTurn: ((fromDeg: number) => void) | null = null;
 
   const run: DrawLoop['run'] = (sky, view, skyNowMs) => {
     const inputOf = (now: ScopeSky | null): ScopeInput | null =>
@@ -44,23 +43,26 @@ export function createDrawLoop(): DrawLoop {
       wakeMs = Number.POSITIVE_INFINITY;
       if (!input) return;
       const nowMs = skyNowMs();
-      const frame = nextFrame(last, input, upDeg, nowMs);
-      if (!last || !looksSame(last, frame)) frames.setState(frame, true);
-      last = frame;
+      const frame = nextFrame(frames.getState(), input, upDeg, nowMs);
+      frames.setState(frame, true);
       wakeAt(frame.dueMs, nowMs);
     }
     const unwatch = sky.subscribe((now, before) => {
       input = inputOf(now);
       const nowMs = skyNowMs();
+      const last = frames.getState();
       if (last && input && isUpToDate(last, input, nowMs)) return;
       const isNewFocus = now?.focused?.icao24 !== before?.focused?.icao24;
       // The timer was set by a sky clock that an answer may since have corrected.
       wakeMs = Number.POSITIVE_INFINITY;
       wakeAt(nowMs + (isNewFocus ? CARD_FIRST_MS : 0), nowMs);
     });
-    onTurn = () => {
+    onTurn = (fromDeg) => {
+      const laidDeg = frames.getState()?.layout.upDeg ?? 0;
+      const isWide = Math.abs(upDeg - laidDeg) >= WIDE_TURN_DEG;
+      if (!isWide && fromDeg !== laidDeg) return;
       const nowMs = skyNowMs();
-      wakeAt(nowMs + RELAYOUT_MS, nowMs);
+      wakeAt(nowMs + (isWide ? 0 : RELAYOUT_MS), nowMs);
     };
     draw();
     return () => {
@@ -71,8 +73,9 @@ export function createDrawLoop(): DrawLoop {
   };
 
   const turnTo = (deg: number): void => {
+    const fromDeg = upDeg;
     upDeg = deg;
-    onTurn?.();
+    onTurn?.(fromDeg);
   };
-  return { frames, lastFrame: () => last, run, turnTo };
+  return { frames, run, turnTo };
 }

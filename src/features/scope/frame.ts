@@ -1,4 +1,3 @@
-import { signedDeg } from '../../shared/geo/angles';
 import { type Layout, nextLayout } from './labels/layout';
 import { restMs } from './pace';
 import { nextPlot, type Plot } from './plot';
@@ -11,11 +10,8 @@ export interface Frame {
   readonly dueMs: number;
 }
 
-/** The labels' margins absorb a smaller turn of the dial. */
-const RELAYOUT_DEG = 3;
-
 /** A routine tick may wait this long for the draw that is due anyway. */
-const PATIENCE_MS = 350;
+const PATIENCE_MS = 400;
 const VIEW_KEYS = ['viewpoint', 'dial', 'centre', 'units', 'zoom'] as const;
 
 export function isUpToDate(
@@ -33,19 +29,6 @@ export function isUpToDate(
   );
 }
 
-function isSameSeating(a: Layout, b: Layout): boolean {
-  const seats = new Map(a.labels.map(({ key, seatIndex }) => [key, seatIndex]));
-  return (
-    a.labels.length === b.labels.length &&
-    b.labels.every(({ key, seatIndex }) => seats.get(key) === seatIndex)
-  );
-}
-
-/** The dial's own turn carries the labels, so only a change of seat shows. */
-export function looksSame(a: Frame, b: Frame): boolean {
-  return a.plot === b.plot && isSameSeating(a.layout, b.layout);
-}
-
 /**
  * `upDeg` is the bearing at the top of the screen. A turn alone lays out the
  * labels again and keeps the plot; with nothing due, `last` itself returns.
@@ -57,8 +40,7 @@ export function nextFrame(
   nowMs: number,
 ): Frame {
   if (last && isUpToDate(last, input, nowMs)) {
-    const turnDeg = Math.abs(signedDeg(upDeg - last.layout.upDeg));
-    if (turnDeg < RELAYOUT_DEG / 2) return last;
+    if (upDeg === last.layout.upDeg) return last;
     return {
       ...last,
       layout: nextLayout(last.layout, last.plot, upDeg, nowMs),

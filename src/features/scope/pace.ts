@@ -13,12 +13,13 @@ const CROWD = 100;
  * of a point a step in a quiet sky, and up to 1.3 in a crowd.
  */
 export function restMs(plot: Plot): number {
-  const { blips, active, observerSpeed, glide } = plot;
+  const { blips, active, lanes, observerSpeed, glide } = plot;
   const crowding = Math.min(1, blips.length / CROWD);
   const shortestMs = FRAME_MS * Math.max(1, blips.length / CROWD);
   if (glide) return shortestMs;
   let speed = observerSpeed;
   for (const blip of active) speed = Math.max(speed, blip.speed);
+  for (const lane of lanes) speed = Math.max(speed, lane.speed * lane.every);
   const hasFade = active.some(({ member }) => isFading(member));
   const stepPt = 0.35 + 0.95 * crowding;
   const stepMs =

@@ -85,7 +85,9 @@ export function nextPlot(
     atMs: nowMs,
     roster,
     active: crowd.active,
-    backdrop: crowd.backdrop,
+    dress: crowd.dress,
+    draw: crowd.draw,
+    lanes: crowd.lanes,
     blips: crowd.blips,
     lens,
     glide,
@@ -94,6 +96,6 @@ export function nextPlot(
     observerSpeed: speedOver(apartPt(observer, projectAhead(viewpoint.spot))),
     rings: ringsOf(lens, input),
     trails: trailsOf(crowd.blips, plotting),
-    course: focus && courseOf(last?.course ?? null, focus, viewpoint, plotting),
+    course: focus && courseOf(focus, input, plotting),
   };
 }

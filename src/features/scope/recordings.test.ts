@@ -1,13 +1,17 @@
 import { describe, expect, test } from 'vitest';
 import { hasSharedData, sharedPath } from '../../../scripts/sharedData';
 import { readRecording } from '../../../server/feed/recording';
+import { dialOf } from './dial';
 import { audit } from './testing/audit';
 import { flownOn, viewpointOf, watch } from './testing/watch';
 
-const RUNS = ['overhead', 'near', 'normal', 'far'].flatMap((reach) => [
-  [reach, 'aircraft'],
-  [reach, 'observer'],
-]);
+/** The dials of a 390 × 844 and a 360 × 640 screen. */
+const RUNS = [358, 284].flatMap((sizePt) =>
+  ['overhead', 'near', 'normal', 'far'].flatMap((reach) => [
+    [sizePt, reach, 'aircraft'],
+    [sizePt, reach, 'observer'],
+  ]),
+);
 
 const SKIES = {
   Paris: {
@@ -32,8 +36,9 @@ describe.skipIf(!hasSharedData).each(Object.entries(SKIES))(
   (_name, { spot, read }) => {
     const answers = hasSharedData ? read() : [];
 
-    test.each(RUNS)('%s, centred on the %s', (reach, centre) => {
-      const found = audit(watch(answers, viewpointOf(reach, spot), { centre }));
+    test.each(RUNS)('%d pt, %s, on the %s', (sizePt, reach, centre) => {
+      const view = { centre, dial: dialOf(sizePt, 1) };
+      const found = audit(watch(answers, viewpointOf(reach, spot), view));
       expect(found.overlaps).toBe(0);
       expect(found.offScope).toBe(0);
       expect(found.labelledOfFew).toBeGreaterThan(0.97);

@@ -19,7 +19,6 @@ export interface Member {
   readonly opacity: number;
 }
 
-/** By address, the most important first. */
 export type Roster = ReadonlyMap<string, Member>;
 
 const FADE_MS = 450;
@@ -44,18 +43,16 @@ export function nextRoster(
   elapsedMs: number,
 ): Roster {
   const fade = elapsedMs / FADE_MS;
-  const members: Member[] = [];
-  const unseen = new Map(last);
+  const roster = new Map<string, Member>();
   const enrol = (sighting: Sighting, isOutOfView: boolean): void => {
     const { icao24, track } = sighting;
     const was = last.get(icao24);
-    unseen.delete(icao24);
     const isSameFix = was?.eased.track === track;
     const identity = isSameFix ? was.identity : identify(track.aircraft);
     const standing = isSameFix
       ? was.standing
       : standingOf(track.aircraft, identity);
-    members.push({
+    roster.set(icao24, {
       sighting,
       eased: easeInto(track, was?.eased, nowMs),
       identity,
@@ -66,19 +63,14 @@ export function nextRoster(
       opacity: was ? Math.min(1, was.opacity + fade) : FIRST_OPACITY,
     });
   };
+  for (const sighting of marks) enrol(sighting, true);
   for (const sighting of inView) enrol(sighting, false);
-  for (const mark of marks) {
-    if (!inView.some(({ icao24 }) => icao24 === mark.icao24)) enrol(mark, true);
-  }
-  for (const was of unseen.values()) {
+  last.forEach((was, icao24) => {
+    if (roster.has(icao24)) return;
     const opacity = was.isLeaving ? was.opacity - fade : was.opacity;
+    if (opacity <= 0) return;
     const importance = importanceOf(was.sighting, was.standing, false);
-    if (opacity > 0) {
-      members.push({ ...was, isLeaving: true, opacity, importance });
-    }
-  }
-  members.sort((a, b) => b.importance - a.importance);
-  const roster = new Map<string, Member>();
-  for (const member of members) roster.set(member.sighting.icao24, member);
+    roster.set(icao24, { ...was, isLeaving: true, opacity, importance });
+  });
   return roster;
 }

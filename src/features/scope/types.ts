@@ -19,6 +19,8 @@ export interface ScopeSky {
   readonly focused: Sighting | null;
   /** Out of view but worth showing: emergencies and notable inbounds. */
   readonly marks: readonly Sighting[];
+  /** When the focus will pass nearest, to the second; null if it has or is unknown. */
+  readonly closestAtMs: number | null;
   readonly isGrey: boolean;
 }
 

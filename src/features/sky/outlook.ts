@@ -31,3 +31,10 @@ export function lastPassed(state: SkyState): Aircraft | null {
   const nowMs = skyMs - state.traffic.clockOffsetMs;
   return justPassed(viewpoint, sightings, focus, skyMs, nowMs);
 }
+
+/** Null unless the focus is still in view just after its nearest point. */
+export function closestAtMs(state: SkyState): number | null {
+  const { closest, leavesInS } = passOf(state) ?? {};
+  if (!closest || closest.inS + 1 >= (leavesInS ?? Infinity)) return null;
+  return state.skyMs + closest.inS * 1000;
+}

@@ -3,6 +3,7 @@ import type { Unwatch } from '../../device/types';
 import { unwatchAll } from '../../device/unwatchAll';
 import { unseenEmergencies } from '../focus/emergency';
 import type { ScopeSky } from '../scope/types';
+import { closestAtMs } from './outlook';
 import { useAlerts } from './pro/raiseAlerts';
 import { useSky } from './useSky';
 
@@ -10,13 +11,21 @@ import { useSky } from './useSky';
 export const scopeFeed = createStore<ScopeSky | null>(() => null);
 
 function refresh(): void {
-  const { viewpoint, sightings, inView, focused, health } = useSky.getState();
+  const sky = useSky.getState();
+  const { viewpoint, sightings, inView, focused, health } = sky;
   const unseen = unseenEmergencies(sightings).map(({ sighting }) => sighting);
   const marks = [...new Set([...unseen, ...useAlerts.getState().marks])];
   const isGrey =
     health.kind === 'holding' ? health.isGrey : health.kind !== 'live';
   scopeFeed.setState(
-    viewpoint && { viewpoint, inView, focused, marks, isGrey },
+    viewpoint && {
+      viewpoint,
+      inView,
+      focused,
+      marks,
+      closestAtMs: closestAtMs(sky),
+      isGrey,
+    },
     true,
   );
 }

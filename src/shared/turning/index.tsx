@@ -28,11 +28,16 @@ export function Turning({
   isReversed,
   fadesIn,
   style,
-  ...view
+  testID,
+  children,
 }: TurningProps): ReactElement {
   const turn = useAnimatedStyle(() => {
     const deg = eased?.get() ?? 0;
     return { transform: [{ rotate: `${isReversed ? -deg : deg}deg` }] };
   });
-  return <Animated.View {...view} style={[style, fadesIn && FADE_IN, turn]} />;
+  return (
+    <Animated.View testID={testID} style={[style, fadesIn && FADE_IN, turn]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -17,6 +17,7 @@ export function Turning({
   by,
   isReversed,
   fadesIn,
+  isTiny,
   style,
   testID,
   children,
@@ -24,8 +25,8 @@ export function Turning({
   const ref = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
     if (!ref.current) return;
-    return turnElement(ref.current, { by, isReversed, fadesIn });
-  }, [by, isReversed, fadesIn]);
+    return turnElement(ref.current, { by, isReversed, fadesIn, isTiny });
+  }, [by, isReversed, fadesIn, isTiny]);
   return (
     <div
       ref={ref}

@@ -9,12 +9,13 @@ const WHOLE_TURN = { transform: ['rotate(0deg)', 'rotate(360deg)'] };
  */
 export function turnElement(
   element: HTMLElement,
-  { by, isReversed, fadesIn }: Turn,
+  { by, isReversed, fadesIn, isTiny }: Turn,
 ): () => void {
   const way = isReversed ? -1 : 1;
   const effect = new KeyframeEffect(element, WHOLE_TURN, { fill: 'both' });
   const animation = new Animation(effect);
-  const step = (deg: number, fromDeg: number): void => {
+  const step = (deg: number, lastDeg: number): void => {
+    const fromDeg = isTiny ? deg : lastDeg;
     effect.updateTiming(arcTiming(way * fromDeg, way * deg, STEP_MS));
     // One start for all, so that a label and the dial under it turn together.
     animation.startTime = document.timeline.currentTime;

@@ -18,13 +18,12 @@ export interface Turn {
   /** Turns anticlockwise. */
   readonly isReversed?: boolean;
   readonly fadesIn?: boolean;
+  /** Too small for a step to show, so a browser is spared the easing. */
+  readonly isTiny?: boolean;
 }
 
 export interface TurningProps extends Turn {
-  readonly style?: Pick<
-    ViewStyle,
-    'position' | 'left' | 'top' | 'width' | 'height'
-  >;
+  readonly style?: ViewStyle;
   readonly testID?: string;
   readonly children: ReactNode;
 }

@@ -60,7 +60,7 @@ export const Bezel = memo(function Bezel({
       </View>
       {CARDINALS.map((letter, quarter) => (
         <Pin key={letter} at={polar(quarter * 90, middlePt)}>
-          <Turning by={up} style={squareAround(letterPt)}>
+          <Turning by={up} isTiny style={squareAround(letterPt)}>
             <Text
               allowFontScaling={false}
               style={{

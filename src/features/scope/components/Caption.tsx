@@ -1,18 +1,12 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import type { Palette } from '../../../shared/design/tokens';
 import { Turning } from '../../../shared/turning';
 import type { Angle } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
-import {
-  hangsSame,
-  leaderStyle,
-  lineStyles,
-  plateStyle,
-} from '../drawing/caption';
+import { hangsSame, lineStyles, plateStyle } from '../drawing/caption';
 import type { Label } from '../labels/seating';
-import { PIVOT } from './pivot';
 
 export interface CaptionProps {
   readonly label: Label;
@@ -28,6 +22,7 @@ export function readsSame(a: CaptionProps, b: CaptionProps): boolean {
   return (
     a.dial === b.dial &&
     a.palette === b.palette &&
+    a.label.request.voice === b.label.request.voice &&
     LINES.every((line) => a.label.request[line] === b.label.request[line]) &&
     hangsSame(a.label, b.label)
   );
@@ -42,20 +37,22 @@ export const Caption = memo(function Caption({
   const { key, request } = label;
   const styles = lineStyles(request.voice, dial, palette);
   return (
-    <Turning by={up} fadesIn style={PIVOT}>
-      <View style={leaderStyle(label, dial, palette)} />
-      <View testID={`scope-label-${key}`} style={plateStyle(label)}>
-        {LINES.filter((line) => request[line] !== '').map((line) => (
-          <Text
-            key={line}
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={styles[line]}
-          >
-            {request[line]}
-          </Text>
-        ))}
-      </View>
+    <Turning
+      by={up}
+      fadesIn
+      style={plateStyle(label)}
+      testID={`scope-label-${key}`}
+    >
+      {LINES.filter((line) => request[line] !== '').map((line) => (
+        <Text
+          key={line}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles[line]}
+        >
+          {request[line]}
+        </Text>
+      ))}
     </Turning>
   );
 }, readsSame);

@@ -48,7 +48,7 @@ export function Face({
           <Facing dial={dial} />
         </Pin>
       )}
-      <Picture plot={plot} palette={palette} />
+      <Picture plot={plot} labels={layout.labels} palette={palette} />
       {inSteadyOrder(layout.labels).map((label) => (
         <Tag
           key={label.key}

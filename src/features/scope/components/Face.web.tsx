@@ -8,6 +8,7 @@ import { pinAt } from '../dom/style';
 import { inSteadyOrder } from '../drawing/caption';
 import type { Layer } from '../drawing/layer';
 import { layersOf } from '../drawing/layers';
+import { leaderLayers } from '../drawing/leaderLayers';
 import type { Frame } from '../frame';
 import type { Label } from '../labels/seating';
 import type { FaceProps } from './Face';
@@ -42,12 +43,16 @@ export function Face({
       ({ key }) => key,
       ({ key }) => labelPart(key, dial, palette, up),
     );
+    let layers: Layer[] = [];
     const show = (frame: Frame | null, was: Frame | null): void => {
       if (!frame) return;
-      showLabels(inSteadyOrder(frame.layout.labels));
-      if (frame.plot === was?.plot) return;
-      showLayers(layersOf(frame.plot));
-      pinAt(pin, frame.plot.observer);
+      const { plot, layout } = frame;
+      if (plot !== was?.plot) {
+        layers = layersOf(plot);
+        pinAt(pin, plot.observer);
+      }
+      showLayers(layers.concat(leaderLayers(layout.labels, dial)));
+      showLabels(inSteadyOrder(layout.labels));
     };
     show(frames.getState(), null);
     const unwatch = frames.subscribe(show);

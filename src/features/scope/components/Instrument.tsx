@@ -40,7 +40,7 @@ export const Instrument = memo(function Instrument({
   const { sizePt, facePt } = dial;
   const up = useUpAngle(isHeadingUp, loop.turnTo);
   const gesture = useScopeGesture({
-    lastFrame: loop.lastFrame,
+    lastFrame: loop.frames.getState,
     upDeg: up.getState,
     onPick,
     onZoom,

@@ -1,11 +1,13 @@
 /** @jsxImportSource react */
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { Palette } from '../../../shared/design/tokens';
 import type { Layer } from '../drawing/layer';
 import { layersOf } from '../drawing/layers';
+import { leaderLayers } from '../drawing/leaderLayers';
 import { pathProps } from '../drawing/pathProps';
+import type { Label } from '../labels/seating';
 import type { Plot } from '../plot';
 import { Canvas } from './Canvas';
 import { squareAround } from './pivot';
@@ -19,18 +21,22 @@ const Paint = memo(function Paint(
 
 interface PictureProps {
   readonly plot: Plot;
+  readonly labels: readonly Label[];
   readonly palette: Palette;
 }
 
 export const Picture = memo(function Picture({
   plot,
+  labels,
   palette,
 }: PictureProps): ReactElement {
-  const radiusPt = plot.input.dial.sizePt / 2;
+  const { dial } = plot.input;
+  const radiusPt = dial.sizePt / 2;
+  const layers = useMemo(() => layersOf(plot), [plot]);
   return (
     <View style={squareAround(radiusPt)}>
       <Canvas radiusPt={radiusPt}>
-        {layersOf(plot).map((layer) => (
+        {[...layers, ...leaderLayers(labels, dial)].map((layer) => (
           <Paint key={layer.id} {...layer} palette={palette} />
         ))}
       </Canvas>

@@ -58,6 +58,7 @@ function show(changes = {}) {
       inView,
       focused,
       marks: [],
+      closestAtMs: null,
       isGrey: false,
     })),
     skyNowMs: Date.now,

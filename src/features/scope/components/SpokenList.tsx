@@ -1,10 +1,17 @@
+/** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import type { Units } from '../../../shared/units';
 import { isTappable } from '../touch';
 import type { SkyFeed } from '../types';
 import { useSkyNews } from '../useSkyNews';
 import { fartherLine, SCOPE_WORDS, spokenRow } from '../wording';
+
+/** Not classes: NativeWind's wrapper would add to each of twenty rows at each answer. */
+const STYLES = StyleSheet.create({
+  list: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  row: { flex: 1 },
+});
 
 interface RowProps {
   readonly icao24: string;
@@ -24,7 +31,7 @@ const Row = memo(function Row({
     <Pressable
       role="button"
       aria-label={isFocus ? `${words}, ${SCOPE_WORDS.inFocus}` : words}
-      className="flex-1"
+      style={STYLES.row}
       disabled={!onPick}
       // On Android this would also stop TalkBack from pressing the row.
       tabIndex={Platform.OS === 'web' ? -1 : undefined}
@@ -57,7 +64,7 @@ export const SpokenList = memo(function SpokenList(
       aria-label={listed.length > 0 ? SCOPE_WORDS.list : SCOPE_WORDS.empty}
       accessible={listed.length === 0}
       testID="scope-list"
-      className="pointer-events-none absolute inset-0"
+      style={STYLES.list}
     >
       {listed.map((sighting) => {
         const isOutOfView = marks.includes(sighting);

@@ -2,13 +2,7 @@ import type { Palette } from '../../../shared/design/tokens';
 import { turnElement } from '../../../shared/turning/turnElement';
 import type { Angle } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
-import {
-  hangsSame,
-  leaderStyle,
-  lineStyles,
-  pixelOf,
-  plateStyle,
-} from '../drawing/caption';
+import { hangsSame, lineStyles, pixelOf, plateStyle } from '../drawing/caption';
 import type { Label } from '../labels/seating';
 import type { Point } from '../types';
 import type { Part } from './keyed';
@@ -27,11 +21,13 @@ export function labelPart(
   palette: Palette,
   up: Angle,
 ): Part<Label> {
-  const [title, detail] = [box('white-space:pre'), box('white-space:pre')];
-  const plate = box('display:flex;flex-direction:column', title, detail);
-  const leader = box('');
-  const upright = box('', leader, plate);
-  const element = box('position:absolute', upright);
+  const [title, detail] = [box(''), box('')];
+  const plate = box(
+    'display:flex;flex-direction:column;white-space:pre',
+    title,
+    detail,
+  );
+  const element = box('position:absolute', plate);
   plate.dataset.testid = `scope-label-${key}`;
 
   const ratio = devicePixelRatio;
@@ -50,15 +46,10 @@ export function labelPart(
       setStyle(title, styles.title);
       setStyle(detail, styles.detail);
     }
-    if (!was || !hangsSame(was, label)) {
-      setStyle(leader, leaderStyle(label, dial, palette));
-      setStyle(plate, plateStyle(label));
-    }
-    [was, wasAt] = [label, at];
+    if (!was || !hangsSame(was, label)) setStyle(plate, plateStyle(label));
+    was = label;
+    wasAt = at;
   };
-  return {
-    element,
-    show,
-    remove: turnElement(upright, { by: up, fadesIn: true }),
-  };
+  const remove = turnElement(plate, { by: up, fadesIn: true });
+  return { element, show, remove };
 }

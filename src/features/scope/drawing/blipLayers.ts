@@ -1,7 +1,7 @@
 import type { Hue } from '../../../shared/design/tokens';
-import type { Batch } from '../backdrop';
 import type { Blip } from '../blips';
 import type { Dial } from '../dial';
+import type { Lane } from '../lanes';
 import type { Standing } from '../types';
 import type { Layer } from './layer';
 import { FLAT, type Levels, TOP_LEVEL } from './levels';
@@ -115,13 +115,13 @@ export function blipLayers(
     );
 }
 
-const batches = new WeakMap<Batch, Layer[]>();
+const traced = new WeakMap<Lane, Layer[]>();
 
-/** A batch outlives many draws, and is traced once. */
-export function batchLayers(batch: Batch, dial: Dial): Layer[] {
+/** A lane outlives a draw, and is traced once. */
+export function laneLayers(lane: Lane, dial: Dial): Layer[] {
   const layers =
-    batches.get(batch) ??
-    blipLayers(`blips-resting-${batch.slot}`, batch.blips, dial);
-  batches.set(batch, layers);
+    traced.get(lane) ??
+    blipLayers(`blips-lane-${lane.every}`, lane.blips, dial);
+  traced.set(lane, layers);
   return layers;
 }

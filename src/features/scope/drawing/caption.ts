@@ -10,7 +10,7 @@ import type { Label } from '../labels/seating';
 import { DETAIL_PT, INSET_PT, LINE_PT, TITLE_PT } from '../labels/text';
 import type { Point } from '../types';
 
-const HUES: Readonly<Record<Voice, Hue>> = {
+export const VOICE_HUES: Readonly<Record<Voice, Hue>> = {
   ordinary: 'print',
   observer: 'print',
   focus: 'beacon-print',
@@ -25,10 +25,7 @@ const HUES: Readonly<Record<Voice, Hue>> = {
 /** Clear enough to read over, thin enough to show a blip beneath. */
 const PLATE_ALPHA = '99';
 
-function alignment(offsetPt: number): 'flex-start' | 'center' | 'flex-end' {
-  if (Math.abs(offsetPt) < 1) return 'center';
-  return offsetPt > 0 ? 'flex-start' : 'flex-end';
-}
+const ALIGNMENTS = { [-1]: 'flex-end', 0: 'center', 1: 'flex-start' } as const;
 
 /** So that a change of rank moves no view. */
 export function inSteadyOrder(labels: readonly Label[]): Label[] {
@@ -36,49 +33,30 @@ export function inSteadyOrder(labels: readonly Label[]): Label[] {
 }
 
 /** Text between two pixels blurs. */
-export function pixelOf({ seat: { anchor } }: Label, ratio: number): Point {
+export function pixelOf({ seat: { middle } }: Label, ratio: number): Point {
   return {
-    x: Math.round(anchor.x * ratio) / ratio,
-    y: Math.round(anchor.y * ratio) / ratio,
+    x: Math.round(middle.x * ratio) / ratio,
+    y: Math.round(middle.y * ratio) / ratio,
   };
 }
 
-/** Whether the two hang from their anchors in the same way. */
+/** Whether the two have the same plate. */
 export function hangsSame(a: Label, b: Label): boolean {
   return (
-    a.request.voice === b.request.voice &&
     a.request.widthPt === b.request.widthPt &&
-    a.seat.offset.x === b.seat.offset.x &&
-    a.seat.offset.y === b.seat.offset.y
+    a.request.heightPt === b.request.heightPt &&
+    a.seat.lean === b.seat.lean
   );
 }
 
-export function leaderStyle(
-  { request: { voice }, seat: { leader } }: Label,
-  { markScale }: Dial,
-  palette: Palette,
-): ViewStyle {
-  if (!leader) return { display: 'none' };
-  const { bearingDeg, fromPt, toPt } = leader;
-  return {
-    display: 'flex',
-    position: 'absolute',
-    left: -markScale / 2,
-    top: (fromPt - toPt) / 2,
-    width: markScale,
-    height: toPt - fromPt,
-    backgroundColor: palette[voice === 'ordinary' ? 'pencil' : HUES[voice]],
-    transform: `rotate(${bearingDeg}deg) translateY(${-(fromPt + toPt) / 2}px)`,
-  };
-}
-
-export function plateStyle({ request, seat: { offset } }: Label): ViewStyle {
+export function plateStyle({ request, seat }: Label): ViewStyle {
   return {
     position: 'absolute',
-    left: offset.x - request.widthPt / 2,
-    top: offset.y - request.heightPt / 2,
+    left: -request.widthPt / 2,
+    top: -request.heightPt / 2,
     width: request.widthPt,
-    alignItems: alignment(offset.x),
+    height: request.heightPt,
+    alignItems: ALIGNMENTS[seat.lean],
   };
 }
 
@@ -97,7 +75,7 @@ export function lineStyles(
   return {
     title: {
       ...line,
-      color: palette[HUES[voice]],
+      color: palette[VOICE_HUES[voice]],
       fontFamily: TYPEFACES.firm,
       fontSize: TITLE_PT * textScale,
     },

@@ -74,7 +74,7 @@ test.each(Object.keys(SILHOUETTES))(
   (shape) => {
     const [x, y] = outlinePath(SILHOUETTES[shape], { x: 0, y: 0 }, 90, 10)
       .split('m')[1]
-      .split(' ')
+      .match(/-?[\d.]+/g)
       .map(Number);
     expect(x).toBeGreaterThan(5);
     expect(y).toBeCloseTo(0);

@@ -2,7 +2,7 @@ import { type Blip, PACKED } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
 import { centredOn } from '../lens';
 import type { Plot } from '../plot';
-import { batchLayers, blipLayers, hueOf } from './blipLayers';
+import { blipLayers, hueOf, laneLayers } from './blipLayers';
 import type { Layer } from './layer';
 import { FLAT, levelsOf } from './levels';
 import { circlePath, linePath, wedgePath } from './paths';
@@ -81,16 +81,15 @@ function focusRingLayers(focus: Blip, { input }: Plot): Layer[] {
 
 /** Bottom to top. */
 export function layersOf(plot: Plot): Layer[] {
-  const { blips, active, backdrop, focus, observer, input } = plot;
+  const { blips, active, lanes, focus, observer, input } = plot;
   const { dial } = input;
   const others = active.filter((blip) => blip !== focus);
   const levels = blips.length > PACKED ? FLAT : levelsOf(others);
-  const resting = [...backdrop].sort((a, b) => a.slot - b.slot);
   const layers: Layer[] = [
     ...shadeLayers(plot),
     ...ringLayers(plot),
     ...trailLayers(plot),
-    ...resting.flatMap((batch) => batchLayers(batch, dial)),
+    ...lanes.flatMap((lane) => laneLayers(lane, dial)),
     ...blipLayers('blips', others, dial, levels),
     ...(focus ? courseLayers(focus, plot) : []),
     ...(focus ? focusRingLayers(focus, plot) : []),

@@ -32,7 +32,7 @@ export function wedgePath(
 }
 
 /** In square points. */
-const SMALLEST_CORNER = 0.2;
+const SMALLEST_CORNER = 0.4;
 
 /** Drops the corners that are too small to see, least first (Visvalingam). */
 function simplified(corners: readonly Point[]): readonly Point[] {
@@ -66,7 +66,8 @@ function trace(half: Half, turnDeg: number, sizePt: number): string {
     pen = { x: tenths(x), y: tenths(y) };
     return pair({ x: pen.x - from.x, y: pen.y - from.y });
   });
-  return `m${steps.join(' ')}z`;
+  // As short as SVG allows, since each draw parses it again.
+  return `m${steps.join(' ')}z`.replace(/\b0(?=\.)| (?=-)/g, '');
 }
 
 const TURN_STEP_DEG = 2;

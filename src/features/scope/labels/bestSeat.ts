@@ -1,3 +1,4 @@
+import { apartPt } from '../projection';
 import { HORIZONS_S } from './drift';
 import type { Floor } from './floor';
 import type { Request } from './requests';
@@ -6,12 +7,14 @@ import { fits, type Label, labelAt, TAKE_GAP_PT } from './seating';
 
 const EVICTION_COST = 15;
 /** For a seat that is lost at once; less, the longer it lasts. */
-const SHORT_LIFE_COST = 8;
+const SHORT_LIFE_COST = 12;
 const CROSSING_COST = 6;
 /** Of a thing's cost, when it passes under the label at the first horizon. */
-const LATER_COVER_SHARE = 0.25;
+const LATER_COVER_SHARE = 0.4;
 /** A move must save at least this. */
-const WORTH_MOVING = 2;
+const WORTH_MOVING = 8;
+/** Of a thing's cost, when only the leader crosses it. */
+const STEM_SHARE = 0.3;
 
 /** What the label hides, and what its leader might be taken to point at. */
 export function coverCost(
@@ -23,8 +26,8 @@ export function coverCost(
   for (const { room: other, cost } of floor.clutter()) {
     if (total >= limit) break;
     if (other.anchor === room.anchor) continue;
-    if (touches(room, other, 0) || (stem && touches(stem, other, 0)))
-      total += cost;
+    if (touches(room, other, 0)) total += cost;
+    else if (stem && touches(stem, other, 0)) total += cost * STEM_SHARE;
   }
   return total;
 }
@@ -49,29 +52,44 @@ function futureCost({ room }: Label, floor: Floor): number {
   const own = driftOf(room.anchor);
   let total = 0;
   for (let step = 0; step < HORIZONS_S.length; step++) {
-    const meets = (other: Room, gapPt: number): boolean =>
-      touches(room, other, gapPt, own[step], driftOf(other.anchor)[step]);
-    if (
-      !isInside(room, edgePt, own[step]) ||
-      rivals.some((rival) => meets(rival, TAKE_GAP_PT))
-    ) {
+    const meets = (other: Room): boolean =>
+      touches(room, other, 0, own[step], driftOf(other.anchor)[step]);
+    if (!isInside(room, edgePt, own[step]) || rivals.some(meets)) {
       return total + SHORT_LIFE_COST * (1 - step / HORIZONS_S.length);
     }
     for (const { room: other, cost } of passing) {
-      if (meets(other, 0)) total += (cost * LATER_COVER_SHARE) / (step + 1);
+      if (meets(other)) total += (cost * LATER_COVER_SHARE) / (step + 1);
     }
   }
   return total;
 }
 
+/** Grows with how far the label would run into others as the dial turns. */
+function turnCost({ room }: Label, floor: Floor): number {
+  let shortPt = Math.hypot(room.x, room.y) + room.halfWidthPt - floor.edgePt;
+  for (const rival of [...floor.taken, ...floor.claims.values()]) {
+    if (rival.anchor === room.anchor) continue;
+    const needPt =
+      rival.radiusPt +
+      Math.hypot(
+        room.halfWidthPt + rival.halfWidthPt,
+        room.halfHeightPt + rival.halfHeightPt,
+      );
+    shortPt = Math.max(shortPt, needPt - apartPt(room, rival));
+  }
+  return shortPt > 0 ? SHORT_LIFE_COST * Math.min(1, 0.5 + shortPt / 30) : 0;
+}
+
 /** Stops counting at `limit`, since a dearer seat has already lost. */
 function costOf(label: Label, floor: Floor, limit: number): number {
-  let total = label.seat.cost + crossingCost(label, floor);
+  let total =
+    label.request.seating.costAt(label.seatIndex) + crossingCost(label, floor);
   for (const claim of floor.claims.values()) {
     if (touches(label.room, claim, TAKE_GAP_PT)) total += EVICTION_COST;
   }
   total += coverCost(label, floor, limit - total);
-  return total >= limit ? total : total + futureCost(label, floor);
+  if (total >= limit) return total;
+  return total + (floor.isTurning ? turnCost : futureCost)(label, floor);
 }
 
 /** The cheapest seat under `limit`. The one it `held` wins unless clearly worse. */
@@ -88,9 +106,10 @@ export function bestSeat(
         costOf(held, floor, Number.POSITIVE_INFINITY) - WORTH_MOVING,
       )
     : limit;
-  for (let index = 0; index < request.seatCount; index++) {
+  const { count, costAt } = request.seating;
+  for (let index = 0; index < count && costAt(index) < least; index++) {
     const label = labelAt(request, index, floor);
-    if (label.seat.cost >= least || !fits(label, floor, true)) continue;
+    if (!fits(label, floor, true)) continue;
     const cost = costOf(label, floor, least);
     if (cost < least) [best, least] = [label, cost];
   }

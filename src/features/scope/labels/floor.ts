@@ -14,6 +14,10 @@ interface Clutter {
 /** What a label has to find room among, in screen space. */
 export interface Floor {
   readonly edgePt: number;
+  /** The bearing at the top of the screen. */
+  readonly upDeg: number;
+  /** Then a seat is judged by how it bears a turn, not by how long it lasts. */
+  readonly isTurning: boolean;
   readonly onScreen: (point: Point) => Point;
   readonly driftOf: DriftOf;
   /** Never covered: the focus, notable blips, the observer, compass points, labels. */
@@ -54,7 +58,7 @@ function lineDots({ focus, observer, course, trails }: Plot): Point[] {
   ];
 }
 
-export function floorOf(plot: Plot, upDeg: number): Floor {
+export function floorOf(plot: Plot, upDeg: number, isTurning: boolean): Floor {
   const { blips, observer, course } = plot;
   const { sizePt, facePt, markScale } = plot.input.dial;
   const onScreen = rotator(-upDeg);
@@ -84,6 +88,8 @@ export function floorOf(plot: Plot, upDeg: number): Floor {
   ];
   return {
     edgePt,
+    upDeg,
+    isTurning,
     onScreen,
     driftOf: drifts(plot, onScreen),
     taken,

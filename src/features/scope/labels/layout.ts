@@ -38,7 +38,7 @@ export function nextLayout(
   nowMs: number,
 ): Layout {
   const before = last?.tenures ?? new Map<string, Tenure>();
-  const floor = floorOf(plot, upDeg);
+  const floor = floorOf(plot, upDeg, last !== null && last.upDeg !== upDeg);
   const most = floor.isPacked
     ? Math.max(FEWEST, mostLabels(plot) - 4)
     : mostLabels(plot);
@@ -61,13 +61,13 @@ export function nextLayout(
   for (const blip of aircraft) {
     const was = before.get(blip.icao24);
     if (!was?.isShown || was.seatIndex === null) continue;
-    const { room } = labelAt(requestOf(blip), was.seatIndex, floor);
+    const { room } = labelAt(requestOf(blip), was.seatIndex, floor, was.shift);
     floor.claims.set(blip.icao24, room);
   }
 
   const labels: Label[] = [];
   const tenures = new Map<string, Tenure>();
-  const moment = { nowMs, upDeg, isGliding: plot.glide !== null };
+  const moment = { nowMs, isGliding: plot.glide !== null };
   const place = (request: Request, need: Need): boolean => {
     const { key } = request;
     floor.claims.delete(key);

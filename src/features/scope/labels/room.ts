@@ -9,7 +9,7 @@ export interface Room extends Point {
   readonly anchor: Point;
 }
 
-const STILL: Point = { x: 0, y: 0 };
+export const STILL: Point = { x: 0, y: 0 };
 
 /** Whether two rooms come within `gapPt`, once each has drifted so far. */
 export function touches(
@@ -27,6 +27,35 @@ export function touches(
     Math.abs(a.y + aDrift.y - b.y - bDrift.y) - a.halfHeightPt - b.halfHeightPt;
   if (dy >= reachPt) return false;
   return dx <= 0 || dy <= 0 || dx * dx + dy * dy < reachPt * reachPt;
+}
+
+/** The shortest move that takes `room` to `gapPt` from `other`; null if it is clear. */
+export function pushFrom(other: Room, room: Room, gapPt: number): Point | null {
+  if (!touches(room, other, gapPt)) return null;
+  const reachPt = room.radiusPt + other.radiusPt + gapPt;
+  const [wayX, wayY] = [room.x < other.x ? -1 : 1, room.y < other.y ? -1 : 1];
+  const dx = Math.abs(room.x - other.x) - room.halfWidthPt - other.halfWidthPt;
+  const dy =
+    Math.abs(room.y - other.y) - room.halfHeightPt - other.halfHeightPt;
+  if (dx > 0 && dy > 0) {
+    const share = reachPt / Math.hypot(dx, dy) - 1;
+    return { x: wayX * dx * share, y: wayY * dy * share };
+  }
+  return dx > dy
+    ? { x: wayX * (reachPt - dx), y: 0 }
+    : { x: 0, y: wayY * (reachPt - dy) };
+}
+
+export function farthestCorner({
+  x,
+  y,
+  halfWidthPt,
+  halfHeightPt,
+}: Room): Point {
+  return {
+    x: x < 0 ? x - halfWidthPt : x + halfWidthPt,
+    y: y < 0 ? y - halfHeightPt : y + halfHeightPt,
+  };
 }
 
 export function isInside(room: Room, radiusPt: number, drift = STILL): boolean {

@@ -1,13 +1,15 @@
-import { polar } from '../projection';
 import type { Point } from '../types';
 import type { Floor } from './floor';
-import type { Request, Seat } from './requests';
-import { isInside, type Room, touches } from './room';
+import type { Request } from './requests';
+import { isInside, type Room, STILL, touches } from './room';
+import type { Seat } from './seats';
 
 export interface Label {
   readonly key: string;
   readonly request: Request;
   readonly seatIndex: number;
+  /** How far it has yielded from that seat, north up. */
+  readonly shift: Point;
   readonly seat: Seat;
   readonly room: Room;
   /** The room of a long leader. */
@@ -18,16 +20,15 @@ const KEEP_GAP_PT = 1;
 /** Wider than the gap that keeps a seat, so that a new seat is not lost at once. */
 export const TAKE_GAP_PT = 3;
 
-function stemOf({ leader, anchor }: Seat, from: Point): Room | null {
-  if (!leader?.isLong) return null;
-  const { bearingDeg, fromPt, toPt } = leader;
-  const middle = polar(bearingDeg, (fromPt + toPt) / 2);
-  const half = polar(bearingDeg, (toPt - fromPt) * 0.35);
+function stemOf({ leader, isFar, anchor }: Seat, floor: Floor): Room | null {
+  if (!leader || !isFar) return null;
+  const from = floor.onScreen(leader[0]);
+  const to = floor.onScreen(leader[1]);
   return {
-    x: from.x + middle.x,
-    y: from.y + middle.y,
-    halfWidthPt: Math.abs(half.x),
-    halfHeightPt: Math.abs(half.y),
+    x: (from.x + to.x) / 2,
+    y: (from.y + to.y) / 2,
+    halfWidthPt: Math.abs(to.x - from.x) * 0.35,
+    halfHeightPt: Math.abs(to.y - from.y) * 0.35,
     radiusPt: 0,
     anchor,
   };
@@ -37,12 +38,13 @@ export function labelAt(
   request: Request,
   seatIndex: number,
   floor: Floor,
+  shift = STILL,
 ): Label {
-  const seat = request.seatAt(seatIndex);
-  const { x, y } = floor.onScreen(seat.anchor);
+  const seat = request.seating.seatAt(seatIndex, floor.upDeg, shift);
+  const { x, y } = floor.onScreen(seat.middle);
   const room = {
-    x: x + seat.offset.x,
-    y: y + seat.offset.y,
+    x,
+    y,
     halfWidthPt: request.widthPt / 2,
     halfHeightPt: request.heightPt / 2,
     radiusPt: 0,
@@ -52,9 +54,10 @@ export function labelAt(
     key: request.key,
     request,
     seatIndex,
+    shift,
     seat,
     room,
-    stem: stemOf(seat, { x, y }),
+    stem: stemOf(seat, floor),
   };
 }
 

@@ -1,14 +1,15 @@
-import { signedDeg } from '../../../shared/geo/angles';
+import type { Point } from '../types';
 import { bestSeat, coverCost } from './bestSeat';
 import { type Floor, HIDING_COST } from './floor';
 import type { Request } from './requests';
+import { STILL } from './room';
 import { fits, type Label, labelAt } from './seating';
+import { yielding } from './yielding';
 
 /** What a label remembers between frames, shown or not. */
 export interface Tenure {
   readonly seatIndex: number | null;
-  /** The bearing that was up when it took that seat. */
-  readonly upDeg: number;
+  readonly shift: Point;
   readonly isShown: boolean;
   /** Until then it stays as it is, unless something runs into it. */
   readonly reviewAtMs: number;
@@ -22,7 +23,6 @@ export type Need = 'spare' | 'wanted' | 'needed';
 
 export interface Moment {
   readonly nowMs: number;
-  readonly upDeg: number;
   readonly isGliding: boolean;
 }
 
@@ -33,20 +33,21 @@ const COST_LIMITS: Readonly<Record<Need, number>> = {
 };
 const AFTER_MOVE_MS = 6000;
 const REVIEW_MS = 2000;
-/** Once the dial has turned this far, the old side means nothing. */
-const TURNED_DEG = 30;
 
 function choose(
   request: Request,
   need: Need,
   was: Tenure | undefined,
   floor: Floor,
-  { nowMs, upDeg, isGliding }: Moment,
+  { nowMs, isGliding }: Moment,
 ): Label | null {
   const limit = COST_LIMITS[need];
   if (!was) return isGliding ? null : bestSeat(request, null, floor, limit);
-  const old =
-    was.seatIndex === null ? null : labelAt(request, was.seatIndex, floor);
+  let old =
+    was.seatIndex === null
+      ? null
+      : labelAt(request, was.seatIndex, floor, was.shift);
+  if (old && was.isShown && !isGliding) old = yielding(old, floor);
   const held = old && fits(old, floor, !was.isShown) ? old : null;
   const shown = was.isShown ? held : null;
   const isSettled = nowMs < was.reviewAtMs && (shown || need === 'spare');
@@ -57,8 +58,7 @@ function choose(
   ) {
     return held;
   }
-  const isTurned = Math.abs(signedDeg(upDeg - was.upDeg)) > TURNED_DEG;
-  if (need === 'spare' && old && !isTurned) return null;
+  if (need === 'spare' && old) return null;
   if (need !== 'needed') return bestSeat(request, null, floor, limit);
   const clear = held && bestSeat(request, null, floor, COST_LIMITS.wanted);
   return clear ?? bestSeat(request, held, floor, limit);
@@ -84,6 +84,13 @@ export function renew(
   else if (nowMs >= reviewAtMs || isShown !== was?.isShown) {
     reviewAtMs = nowMs + REVIEW_MS;
   }
-  const upDeg = isSameSeat ? was.upDeg : moment.upDeg;
-  return { label, tenure: { seatIndex, upDeg, isShown, reviewAtMs } };
+  return {
+    label,
+    tenure: {
+      seatIndex,
+      shift: label?.shift ?? was?.shift ?? STILL,
+      isShown,
+      reviewAtMs,
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { showAltitude, trendOf, type Units } from '../../../shared/units';
 import type { Member } from '../roster';
+import type { Size } from './seats';
 
 export const TITLE_PT = 11;
 export const DETAIL_PT = 10;
@@ -21,10 +22,18 @@ const ADVANCES_EM = new Map(
 );
 const WIDEST_EM = 1.04;
 
-export function widthPt(text: string, sizePt: number): number {
+function widthPt(text: string, sizePt: number): number {
   let ems = 0;
   for (const character of text) ems += ADVANCES_EM.get(character) ?? WIDEST_EM;
   return ems * sizePt;
+}
+
+export function sizeOf(title: string, detail: string, textScale: number): Size {
+  const textPt = Math.max(widthPt(title, TITLE_PT), widthPt(detail, DETAIL_PT));
+  return {
+    widthPt: (textPt + 2 * INSET_PT) * textScale,
+    heightPt: (title && detail ? 2 : 1) * LINE_PT * textScale,
+  };
 }
 
 export function altitudeLine({ sighting }: Member, units: Units): string {

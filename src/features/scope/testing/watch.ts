@@ -4,6 +4,7 @@ import { play } from '../../../../scripts/replay/play';
 import type { FeedAnswer } from '../../../../server/feed/parse';
 import { fly } from '../../../../server/standin/fly';
 import { createScript } from '../../../../server/standin/script';
+import { closestAtMs } from '../../sky/outlook';
 import { dialOf } from '../dial';
 import { nextFrame } from '../frame';
 
@@ -25,12 +26,14 @@ export function viewpointOf(reach = 'normal', spot = HEATHROW) {
   return { spot, reach, sectors: null };
 }
 
-export function inputOf({ viewpoint, inView, focused }, changes = {}) {
+export function inputOf(sky, changes = {}) {
+  const { viewpoint, inView, focused } = sky;
   return {
     viewpoint,
     inView,
     focused,
     marks: [],
+    closestAtMs: closestAtMs(sky),
     isGrey: false,
     ...VIEW,
     ...changes,

@@ -5,7 +5,7 @@ import { crowd, scripted, viewpointOf, watch } from './testing/watch';
 
 const frames = [...watch(scripted(crowd(300), 15), viewpointOf())];
 const last = frames.at(-1);
-const [resting] = last.plot.backdrop.at(-1).blips;
+const [resting] = last.plot.lanes[0].blips;
 
 function after(change) {
   const input = { ...last.plot.input, ...change };
@@ -24,7 +24,7 @@ test('most of a packed sky rests, and each aircraft is drawn once, in small step
 
 test('nothing rests in a sky that is not packed', () => {
   for (const { plot } of watch(scripted(crowd(80), 5), viewpointOf())) {
-    expect(plot.backdrop).toEqual([]);
+    expect(plot.lanes).toEqual([]);
   }
 });
 

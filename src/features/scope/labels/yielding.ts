@@ -1,0 +1,64 @@
+import { rotator } from '../projection';
+import type { Point } from '../types';
+import { type Floor, HIDING_COST } from './floor';
+import { farthestCorner, pushFrom, type Room } from './room';
+import { fits, type Label, labelAt } from './seating';
+
+/** A label starts to yield this far from another, and a little nearer to a blip. */
+const MARGIN_PT = 3;
+const BLIP_MARGIN_PT = 2;
+/** In one draw, as for a blip. */
+const STEP_PT = 1.45;
+/** Any farther, and it would be on another side. */
+const FARTHEST_PT = 18;
+
+interface Pressure {
+  x: number;
+  y: number;
+  /** How far into its margin things reach, summed. */
+  depthPt: number;
+}
+
+function pressureOn({ room }: Label, floor: Floor): Pressure {
+  const sum = { x: 0, y: 0, depthPt: 0 };
+  const add = (push: Point | null): void => {
+    if (!push) return;
+    sum.x += push.x;
+    sum.y += push.y;
+    sum.depthPt += Math.hypot(push.x, push.y);
+  };
+  const press = (other: Room, marginPt: number): void => {
+    if (other.anchor !== room.anchor) add(pushFrom(other, room, marginPt));
+  };
+  for (const other of floor.taken) press(other, MARGIN_PT);
+  for (const other of floor.claims.values()) press(other, MARGIN_PT);
+  if (!floor.isPacked) {
+    for (const { room: other, cost } of floor.clutter()) {
+      if (cost >= HIDING_COST) press(other, BLIP_MARGIN_PT);
+    }
+  }
+  const corner = farthestCorner(room);
+  const outPt = Math.hypot(corner.x, corner.y);
+  const overShare = (outPt + MARGIN_PT - floor.edgePt) / outPt;
+  if (overShare > 0)
+    add({ x: -corner.x * overShare, y: -corner.y * overShare });
+  return sum;
+}
+
+/** Slides a label a little away from what closes in, so that it keeps its side. */
+export function yielding(label: Label, floor: Floor): Label {
+  const pressure = pressureOn(label, floor);
+  const pushPt = Math.hypot(pressure.x, pressure.y);
+  if (pushPt < 0.2) return label;
+  const share = Math.min(1, STEP_PT / pushPt);
+  const push = rotator(floor.upDeg)(pressure);
+  const x = label.shift.x + push.x * share;
+  const y = label.shift.y + push.y * share;
+  const kept = Math.min(1, FARTHEST_PT / Math.hypot(x, y));
+  const shift = { x: x * kept, y: y * kept };
+  const slid = labelAt(label.request, label.seatIndex, floor, shift);
+  return fits(slid, floor, false) &&
+    pressureOn(slid, floor).depthPt < pressure.depthPt
+    ? slid
+    : label;
+}

@@ -1,0 +1,63 @@
+import { type Blip, isStaleAt } from './blips';
+import type { Roster } from './roster';
+
+/** Slow blips of a packed sky, which are plotted only at some draws. */
+export interface Lane {
+  /** It is plotted once in so many draws. */
+  readonly every: number;
+  readonly blips: readonly Blip[];
+  /** Of the fastest, in points a second. */
+  readonly speed: number;
+}
+
+export const LANES_EVERY = [8, 4, 2];
+
+/** These may have a label or a trail, so they are plotted at each draw. */
+const FOREMOST = 24;
+
+function isPlain({ isFocus, member }: Blip): boolean {
+  return !isFocus && isRestful(member);
+}
+
+function isRestful(member: Blip['member']): boolean {
+  return (
+    member.standing === 'ordinary' &&
+    member.opacity === 1 &&
+    !member.isLeaving &&
+    !member.isOutOfView
+  );
+}
+
+/** Whether none of a lane has left, gone grey or changed its standing. */
+export function looksSame(
+  { blips }: Lane,
+  roster: Roster,
+  nowMs: number,
+): boolean {
+  return blips.every(({ icao24, isStale }) => {
+    const member = roster.get(icao24);
+    return member && isRestful(member) && isStale === isStaleAt(member, nowMs);
+  });
+}
+
+/**
+ * Puts each blip in the slowest of the `open` lanes in which its step is no
+ * longer than that of the fastest blip. `ranked` has the most important first.
+ */
+export function fillLanes(
+  ranked: readonly Blip[],
+  open: readonly number[],
+): { active: Blip[]; lanes: Lane[] } {
+  let fastest = 0;
+  for (const { speed } of ranked) fastest = Math.max(fastest, speed);
+  const active = ranked.slice(0, FOREMOST);
+  const lanes = open.map((every) => ({ every, blips: [] as Blip[], speed: 0 }));
+  for (const blip of ranked.slice(FOREMOST)) {
+    const lane = lanes.find(({ every }) => blip.speed * every <= fastest);
+    if (lane && isPlain(blip)) {
+      lane.blips.push(blip);
+      lane.speed = Math.max(lane.speed, blip.speed);
+    } else active.push(blip);
+  }
+  return { active, lanes };
+}
