@@ -23,7 +23,7 @@ export const VOICE_HUES: Readonly<Record<Voice, Hue>> = {
 };
 
 /** Clear enough to read over, thin enough to show a blip beneath. */
-const PLATE_ALPHA = '99';
+const PLATE_ALPHA = 'bf';
 
 const ALIGNMENTS = { [-1]: 'flex-end', 0: 'center', 1: 'flex-start' } as const;
 

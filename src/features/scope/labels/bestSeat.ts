@@ -8,15 +8,18 @@ import { fits, type Label, labelAt, TAKE_GAP_PT } from './seating';
 const EVICTION_COST = 15;
 /** For a seat that is lost at once; less, the longer it lasts. */
 const SHORT_LIFE_COST = 12;
+/** For a seat with no room to spare, which is the last resort. */
+const TIGHT_COST = 30;
 const CROSSING_COST = 6;
 /** Of a thing's cost, when it passes under the label at the first horizon. */
 const LATER_COVER_SHARE = 0.4;
 /** A move must save at least this. */
 const WORTH_MOVING = 8;
-/** Of a thing's cost, when only the leader crosses it. */
-const STEM_SHARE = 0.3;
+/** Of a thing's cost, when a long leader crosses it or ends in a label beside it. */
+const CONFUSION_SHARE = 0.35;
+const BESIDE_PT = 8;
 
-/** What the label hides, and what its leader might be taken to point at. */
+/** What the label hides, and what it might be taken to belong to. */
 export function coverCost(
   { room, stem }: Label,
   floor: Floor,
@@ -27,7 +30,12 @@ export function coverCost(
     if (total >= limit) break;
     if (other.anchor === room.anchor) continue;
     if (touches(room, other, 0)) total += cost;
-    else if (stem && touches(stem, other, 0)) total += cost * STEM_SHARE;
+    else if (
+      stem &&
+      (touches(stem, other, 0) || touches(room, other, BESIDE_PT))
+    ) {
+      total += cost * CONFUSION_SHARE;
+    }
   }
   return total;
 }
@@ -109,8 +117,10 @@ export function bestSeat(
   const { count, costAt } = request.seating;
   for (let index = 0; index < count && costAt(index) < least; index++) {
     const label = labelAt(request, index, floor);
-    if (!fits(label, floor, true)) continue;
-    const cost = costOf(label, floor, least);
+    if (!fits(label, floor, false)) continue;
+    const tightCost = fits(label, floor, true) ? 0 : TIGHT_COST;
+    if (tightCost >= least) continue;
+    const cost = tightCost + costOf(label, floor, least - tightCost);
     if (cost < least) [best, least] = [label, cost];
   }
   return best;

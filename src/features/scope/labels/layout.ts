@@ -21,6 +21,8 @@ export interface Layout {
 const INCUMBENT_DEG = 8;
 /** So many are labelled even if one must change side for it. */
 const FEWEST = 8;
+/** A lesser aircraft with a good seat comes before a greater with a bad one. */
+const RISING_NEEDS = ['wanted', 'pressed', 'needed'] as const;
 const MOST = 20;
 /** Square points of face for each label, at a phone's text size. */
 const AREA_EACH = 7000;
@@ -97,8 +99,7 @@ export function nextLayout(
     floor.claims.clear();
   };
   fillTo(most, (blip) => (isNoteworthy(blip) ? 'needed' : 'spare'));
-  fillTo(FEWEST, () => 'wanted');
-  fillTo(FEWEST, () => 'needed');
+  for (const need of RISING_NEEDS) fillTo(FEWEST, () => need);
   for (const ring of plot.rings) {
     if (ring.opacity > 0.5)
       place(ringRequest(ring, plot), floor.isPacked ? 'needed' : 'wanted');

@@ -17,9 +17,10 @@ export interface Tenure {
 
 /**
  * How badly a label is wanted. A `spare` one neither changes side nor squeezes
- * in, a `wanted` one may change side, and a `needed` one may even hide a blip.
+ * in, a `wanted` one may change side, a `pressed` one may hide two blips, and a
+ * `needed` one takes any seat.
  */
-export type Need = 'spare' | 'wanted' | 'needed';
+export type Need = 'spare' | 'wanted' | 'pressed' | 'needed';
 
 export interface Moment {
   readonly nowMs: number;
@@ -29,6 +30,7 @@ export interface Moment {
 const COST_LIMITS: Readonly<Record<Need, number>> = {
   spare: 4,
   wanted: HIDING_COST,
+  pressed: 2.4 * HIDING_COST,
   needed: Number.POSITIVE_INFINITY,
 };
 const AFTER_MOVE_MS = 6000;
@@ -59,7 +61,7 @@ function choose(
     return held;
   }
   if (need === 'spare' && old) return null;
-  if (need !== 'needed') return bestSeat(request, null, floor, limit);
+  if (limit <= HIDING_COST) return bestSeat(request, null, floor, limit);
   const clear = held && bestSeat(request, null, floor, COST_LIMITS.wanted);
   return clear ?? bestSeat(request, held, floor, limit);
 }
