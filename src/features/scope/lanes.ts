@@ -13,7 +13,7 @@ export interface Lane {
 export const LANES_EVERY = [8, 4, 2];
 
 /** These may have a label or a trail, so they are plotted at each draw. */
-const FOREMOST = 24;
+const FOREMOST = 20;
 
 function isPlain({ isFocus, member }: Blip): boolean {
   return !isFocus && isRestful(member);

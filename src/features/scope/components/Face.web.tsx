@@ -5,7 +5,7 @@ import { keyedChildren } from '../dom/keyed';
 import { labelPart } from '../dom/labelPart';
 import { pathPart } from '../dom/pathPart';
 import { pinAt } from '../dom/style';
-import { inSteadyOrder } from '../drawing/caption';
+import { inSteadyOrder, pixelOf } from '../drawing/caption';
 import type { Layer } from '../drawing/layer';
 import { layersOf } from '../drawing/layers';
 import { leaderLayers } from '../drawing/leaderLayers';
@@ -49,7 +49,7 @@ export function Face({
       const { plot, layout } = frame;
       if (plot !== was?.plot) {
         layers = layersOf(plot);
-        pinAt(pin, plot.observer);
+        pinAt(pin, pixelOf(plot.observer, devicePixelRatio));
       }
       showLayers(layers.concat(leaderLayers(layout.labels, dial)));
       showLabels(inSteadyOrder(layout.labels));

@@ -7,7 +7,7 @@ import { Caption, type CaptionProps, readsSame } from './Caption';
 import { Pin } from './Pin';
 
 function placeOf({ label }: CaptionProps): Point {
-  return pixelOf(label, PixelRatio.get());
+  return pixelOf(label.seat.middle, PixelRatio.get());
 }
 
 function isSame(a: CaptionProps, b: CaptionProps): boolean {

@@ -35,7 +35,7 @@ export function labelPart(
   let wasAt: Point | undefined;
   const show = (label: Label): void => {
     const { request } = label;
-    const at = pixelOf(label, ratio);
+    const at = pixelOf(label.seat.middle, ratio);
     if (at.x !== wasAt?.x || at.y !== wasAt.y) pinAt(element, at);
     if (request.title !== was?.request.title) title.textContent = request.title;
     if (request.detail !== was?.request.detail) {

@@ -33,10 +33,10 @@ export function inSteadyOrder(labels: readonly Label[]): Label[] {
 }
 
 /** Text between two pixels blurs. */
-export function pixelOf({ seat: { middle } }: Label, ratio: number): Point {
+export function pixelOf({ x, y }: Point, ratio: number): Point {
   return {
-    x: Math.round(middle.x * ratio) / ratio,
-    y: Math.round(middle.y * ratio) / ratio,
+    x: Math.round(x * ratio) / ratio,
+    y: Math.round(y * ratio) / ratio,
   };
 }
 

@@ -50,6 +50,12 @@ function simplified(corners: readonly Point[]): readonly Point[] {
   );
 }
 
+/** As short as SVG allows after another number, since each draw parses it again. */
+function terse(value: number): string {
+  const text = String(tenths(value)).replace(/\b0\./, '.');
+  return text.startsWith('-') ? text : ` ${text}`;
+}
+
 function trace(half: Half, turnDeg: number, sizePt: number): string {
   const turn = rotator(turnDeg);
   const corners: Point[] = [];
@@ -60,14 +66,14 @@ function trace(half: Half, turnDeg: number, sizePt: number): string {
   const right = simplified(corners);
   const left = right.slice(1, -1).map(({ x, y }) => ({ x: -x, y }));
   let pen = { x: 0, y: 0 };
-  const steps = [...right, ...left.reverse()].map((corner) => {
+  const steps = [...right, ...left.reverse()].flatMap((corner) => {
     const { x, y } = turn(corner);
     const from = pen;
     pen = { x: tenths(x), y: tenths(y) };
-    return pair({ x: pen.x - from.x, y: pen.y - from.y });
+    return [pen.x - from.x, pen.y - from.y].map(terse);
   });
-  // As short as SVG allows, since each draw parses it again.
-  return `m${steps.join(' ')}z`.replace(/\b0(?=\.)| (?=-)/g, '');
+  // Joined, the text is flat; V8 would walk a concatenation at each draw.
+  return ['m', ...steps, 'z'].join('');
 }
 
 const TURN_STEP_DEG = 2;

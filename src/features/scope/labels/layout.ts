@@ -44,6 +44,7 @@ export function nextLayout(
   const most = floor.isPacked
     ? Math.max(FEWEST, mostLabels(plot) - 4)
     : mostLabels(plot);
+  const candidates = most * (floor.isPacked ? 2 : 3);
   const isShown = (blip: Blip): boolean =>
     before.get(blip.icao24)?.isShown === true;
   const worth = (blip: Blip): number =>
@@ -51,7 +52,7 @@ export function nextLayout(
   const aircraft = plot.active
     .filter(
       (blip, rank) =>
-        !blip.member.isLeaving && (rank < most * 3 || isShown(blip)),
+        !blip.member.isLeaving && (rank < candidates || isShown(blip)),
     )
     .sort((a, b) => worth(b) - worth(a));
   const requests = new Map<Blip, Request>();
@@ -99,7 +100,9 @@ export function nextLayout(
     floor.claims.clear();
   };
   fillTo(most, (blip) => (isNoteworthy(blip) ? 'needed' : 'spare'));
-  for (const need of RISING_NEEDS) fillTo(FEWEST, () => need);
+  // A packed sky has no clear seat, so looking for one would be wasted.
+  for (const need of RISING_NEEDS.slice(floor.isPacked ? 1 : 0))
+    fillTo(FEWEST, () => need);
   for (const ring of plot.rings) {
     if (ring.opacity > 0.5)
       place(ringRequest(ring, plot), floor.isPacked ? 'needed' : 'wanted');
