@@ -1,7 +1,7 @@
-import { clamp } from '../../../shared/clamp';
 import { type Blip, isNoteworthy } from '../blips';
 import type { Plot } from '../plot';
 import { floorOf } from './floor';
+import { quotaOf } from './quota';
 import {
   blipRequest,
   observerRequest,
@@ -19,18 +19,6 @@ export interface Layout {
 
 /** A label that is up keeps its rank until another is this much higher. */
 const INCUMBENT_DEG = 8;
-/** So many are labelled even if one must change side for it. */
-const FEWEST = 8;
-/** A lesser aircraft with a good seat comes before a greater with a bad one. */
-const RISING_NEEDS = ['wanted', 'pressed', 'needed'] as const;
-const MOST = 20;
-/** Square points of face for each label, at a phone's text size. */
-const AREA_EACH = 7000;
-
-function mostLabels({ input: { dial } }: Plot): number {
-  const area = Math.PI * (dial.facePt / dial.textScale) ** 2;
-  return clamp(Math.round(area / AREA_EACH), FEWEST, MOST);
-}
 
 /** Seats labels in order of importance. Ring labels take what room is left. */
 export function nextLayout(
@@ -41,10 +29,7 @@ export function nextLayout(
 ): Layout {
   const before = last?.tenures ?? new Map<string, Tenure>();
   const floor = floorOf(plot, upDeg, last !== null && last.upDeg !== upDeg);
-  const most = floor.isPacked
-    ? Math.max(FEWEST, mostLabels(plot) - 4)
-    : mostLabels(plot);
-  const candidates = most * (floor.isPacked ? 2 : 3);
+  const { most, candidates, rounds } = quotaOf(plot.input.dial, floor.isPacked);
   const isShown = (blip: Blip): boolean =>
     before.get(blip.icao24)?.isShown === true;
   const worth = (blip: Blip): number =>
@@ -100,9 +85,7 @@ export function nextLayout(
     floor.claims.clear();
   };
   fillTo(most, (blip) => (isNoteworthy(blip) ? 'needed' : 'spare'));
-  // A packed sky has no clear seat, so looking for one would be wasted.
-  for (const need of RISING_NEEDS.slice(floor.isPacked ? 1 : 0))
-    fillTo(FEWEST, () => need);
+  for (const [count, need] of rounds) fillTo(count, () => need);
   for (const ring of plot.rings) {
     if (ring.opacity > 0.5)
       place(ringRequest(ring, plot), floor.isPacked ? 'needed' : 'wanted');
