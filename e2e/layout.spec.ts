@@ -36,6 +36,26 @@ for (const [width, height] of SCREENS) {
   });
 }
 
+for (const [width, height] of [
+  [360, 800],
+  [768, 1024],
+]) {
+  test(`no figure wraps at ${width} × ${height}`, async ({ page, app }) => {
+    await page.setViewportSize({ width, height });
+    app.standIn.setFlights([
+      { distanceM: 9000, altBaroFt: 38_000, vertRateFpm: -2400 },
+    ]);
+    await app.open();
+    const heightOf = async (text) =>
+      (await page.getByTestId('readout').getByText(text).boundingBox()).height;
+    await expect
+      .poll(
+        async () => (await heightOf('↓2,400')) - (await heightOf(/^3\d,\d{3}/)),
+      )
+      .toBe(0);
+  });
+}
+
 test('the smallest screen has room for a chip without scrolling', async ({
   page,
   app,

@@ -25,6 +25,7 @@ interface PillProps {
   /** Shows the glyph alone; the label is then for screen readers. */
   readonly isGlyphOnly?: boolean;
   readonly isDisabled?: boolean;
+  readonly maxFontScale?: number;
   readonly testID?: string;
 }
 
@@ -36,6 +37,7 @@ export function Pill({
   glyph,
   isGlyphOnly = false,
   isDisabled = false,
+  maxFontScale,
   testID,
 }: PillProps): ReactElement {
   const [fill, hue] = LOOKS[look];
@@ -54,7 +56,12 @@ export function Pill({
       >
         {glyph && <Glyph name={glyph} hue={hue} />}
         {!isGlyphOnly && (
-          <Words size={wordsSize} hue={hue} className="shrink">
+          <Words
+            size={wordsSize}
+            hue={hue}
+            className="shrink"
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {label}
           </Words>
         )}

@@ -9,7 +9,7 @@ const SIZES = {
   grand: { main: [27, 34], detail: [19, 26] },
 } as const;
 
-const MAX_TEXT_SCALE = 1.4;
+const MAX_TEXT_SCALES = { compact: 1.4, regular: 1.4, grand: 1.1 };
 
 export type RouteSize = keyof typeof SIZES;
 
@@ -37,7 +37,7 @@ export function Line({
       className={className}
       style={{ fontSize, lineHeight }}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_TEXT_SCALES[size]}
     >
       {children}
     </Words>

@@ -18,6 +18,8 @@ import { TopBar } from './TopBar';
 
 interface ArrangementProps {
   readonly layout: Layout;
+  /** On screen. Under large text the rest scrolls, and the scope still fits. */
+  readonly heightPt: number;
   /** False in the background and behind a sheet. */
   readonly isSeen: boolean;
 }
@@ -27,6 +29,7 @@ const FADED_AT_PT = 320;
 /** Places the parts of Sky, and makes the card and the scope swipeable. */
 export function Arrangement({
   layout,
+  heightPt,
   isSeen,
 }: ArrangementProps): ReactElement {
   const { density } = layout;
@@ -78,7 +81,9 @@ export function Arrangement({
           </View>
           {chips}
         </View>
-        <View className="flex-1 py-2">{scope}</View>
+        <View className="flex-1 py-2" style={{ maxHeight: heightPt }}>
+          {scope}
+        </View>
       </View>
     );
   }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Panel } from '../../../shared/components/Panel';
 import { Words } from '../../../shared/components/Words';
 import type { Measure } from '../../../shared/units';
@@ -9,6 +9,7 @@ import { READINGS, type Reading, readingOf } from '../readout';
 import { useSky } from '../useSky';
 import { READOUT } from '../wording';
 import { SIZES } from './density';
+import { readoutFit } from './readoutFit';
 
 interface ReadoutProps {
   readonly density: Density;
@@ -16,6 +17,7 @@ interface ReadoutProps {
 
 interface FigureProps extends ReadoutProps {
   readonly reading: Reading;
+  readonly scale: number;
 }
 
 interface PartProps {
@@ -23,8 +25,6 @@ interface PartProps {
   readonly part: keyof Measure;
 }
 
-/** The vertical rate has the longest unit, so its column is the widest. */
-const THREE_COLUMNS = ['w-[33%]', 'w-[39%]', 'w-[28%]'];
 const SMALL_NAME = { fontSize: 10, lineHeight: 13 };
 
 /** Bare text, so that a tick renders no view. */
@@ -36,16 +36,23 @@ function Part({ reading, part }: PartProps): string {
   return part === 'unit' && text ? ` ${text}` : text;
 }
 
-function Figure({ reading, density }: FigureProps): ReactElement {
-  const fontSize = SIZES[density].figurePt;
+function Figure({ reading, density, scale }: FigureProps): ReactElement {
+  const { figurePt, unitPt } = SIZES[density];
+  const lineHeight = Math.round(figurePt * scale * 1.2);
   return (
     <Words
       size="heading"
       isTabular
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
+      allowFontScaling={false}
+      style={{ fontSize: figurePt * scale, lineHeight }}
     >
       <Part reading={reading} part="value" />
-      <Words size={density === 'grand' ? 'body' : 'fine'} hue="pencil">
+      <Words
+        size="fine"
+        hue="pencil"
+        allowFontScaling={false}
+        style={{ fontSize: unitPt * scale, lineHeight }}
+      >
         <Part reading={reading} part="unit" />
       </Words>
     </Words>
@@ -53,30 +60,34 @@ function Figure({ reading, density }: FigureProps): ReactElement {
 }
 
 export function Readout({ density }: ReadoutProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [widthPt, setWidthPt] = useState(Infinity);
+  const { widths, scale } = readoutFit(density, widthPt, fontScale);
   return (
-    <Panel
-      box={`grow flex-row flex-wrap content-around ${SIZES[density].readout}`}
-      testID="readout"
-    >
-      {READINGS.map((reading, place) => (
-        <View
-          key={reading}
-          accessible
-          className={
-            density === 'grand' ? 'w-1/2 py-1' : THREE_COLUMNS[place % 3]
-          }
-        >
-          <Words
-            size="eyebrow"
-            hue="pencil"
-            maxFontSizeMultiplier={1.15}
-            style={density === 'compact' && SMALL_NAME}
+    <Panel box={`grow ${SIZES[density].readout}`} testID="readout">
+      <View
+        className="grow flex-row flex-wrap content-around"
+        onLayout={(event) => setWidthPt(event.nativeEvent.layout.width)}
+      >
+        {READINGS.map((reading, place) => (
+          <View
+            key={reading}
+            accessible
+            className={density === 'grand' ? 'py-1' : ''}
+            style={{ width: `${widths[place % widths.length] ?? 0}%` }}
           >
-            {READOUT[reading]}
-          </Words>
-          <Figure reading={reading} density={density} />
-        </View>
-      ))}
+            <Words
+              size="eyebrow"
+              hue="pencil"
+              maxFontSizeMultiplier={Math.max(1, scale)}
+              style={density === 'compact' && SMALL_NAME}
+            >
+              {READOUT[reading]}
+            </Words>
+            <Figure {...{ reading, density, scale }} />
+          </View>
+        ))}
+      </View>
     </Panel>
   );
 }

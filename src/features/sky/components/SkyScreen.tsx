@@ -25,7 +25,8 @@ export function SkyScreen(): ReactElement {
   useArticleGivesWay();
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const layout = layoutFor(width - left - right, height - top - bottom);
+  const heightPt = height - top - bottom;
+  const layout = layoutFor(width - left - right, heightPt);
   // On a phone a sheet hides all of Sky; on a tablet it floats over it.
   const isHidden = isCovered && layout.kind === 'column';
   const edgePt = layout.density === 'regular' ? 8 : 0;
@@ -50,7 +51,11 @@ export function SkyScreen(): ReactElement {
         }}
         testID="sky"
       >
-        <Arrangement layout={layout} isSeen={isActive && !isHidden} />
+        <Arrangement
+          layout={layout}
+          heightPt={heightPt}
+          isSeen={isActive && !isHidden}
+        />
       </ScrollView>
     </View>
   );

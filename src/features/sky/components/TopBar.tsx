@@ -99,6 +99,7 @@ export function TopBar(): ReactElement {
       </View>
       <Pill
         label={SKY.pro}
+        maxFontScale={MAX_FONT_SCALE}
         onPress={() => router.navigate('/pro')}
         testID="open-pro"
       />

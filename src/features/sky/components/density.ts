@@ -7,6 +7,7 @@ interface Sizes {
   readonly cuePt: number;
   readonly detailPt: number;
   readonly figurePt: number;
+  readonly unitPt: number;
   /** Every card is this tall, so that the scope stays put as they change. */
   readonly card: string;
   readonly readout: string;
@@ -21,6 +22,7 @@ export const SIZES: Readonly<Record<Density, Sizes>> = {
     cuePt: 15,
     detailPt: 13,
     figurePt: 16,
+    unitPt: 12,
     card: 'min-h-[176px] gap-1 px-5 py-2.5',
     readout: 'min-h-[84px] px-5 py-1.5',
     gap: 'gap-1',
@@ -32,6 +34,7 @@ export const SIZES: Readonly<Record<Density, Sizes>> = {
     cuePt: 18,
     detailPt: 14,
     figurePt: 21,
+    unitPt: 12,
     card: 'min-h-[232px] gap-2 px-5 py-4',
     readout: 'min-h-[112px] px-5 py-2',
     gap: 'gap-2',
@@ -43,6 +46,7 @@ export const SIZES: Readonly<Record<Density, Sizes>> = {
     cuePt: 25,
     detailPt: 20,
     figurePt: 32,
+    unitPt: 16,
     card: 'min-h-[336px] gap-4 px-7 py-6',
     readout: 'min-h-[200px] px-7 py-4',
     gap: 'gap-5',
