@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Glyph } from '../../../shared/components/Glyph';
 import { Press } from '../../../shared/components/Press';
 import { useAnnouncement } from '../../../shared/components/useAnnouncement';
 import { Words } from '../../../shared/components/Words';
-import { bannerEmergency } from '../../focus/emergency';
+import { bannerEmergency, emergenciesAmong } from '../../focus/emergency';
 import { emergencyLine } from '../../focus/wording';
 import { identify } from '../../identity/identify';
 import { sendToSky, useSky } from '../useSky';
 import { ageLine, holdingLine, SKY } from '../wording';
 
 export function EmergencyBanner(): ReactElement | null {
-  const found = useSky(
-    useShallow(({ inView, focused }) => bannerEmergency(inView, focused)),
+  const sighting = useSky(
+    ({ inView, focused }) => bannerEmergency(inView, focused)?.sighting,
   );
+  const [found] = emergenciesAmong(sighting ? [sighting] : []);
   const focusIcao24 = useSky(({ focused }) => focused?.icao24);
   const who =
     found &&
