@@ -1,22 +1,30 @@
 import { wrapDeg } from '../geo/angles';
 
+export interface ArcTiming {
+  readonly direction: 'normal' | 'reverse';
+  readonly delay: number;
+  readonly iterations: number;
+  readonly duration: number;
+}
+
 /**
  * The timing that plays one arc of an animation of a whole clockwise turn.
- * Retiming costs a fifth of the script that new keyframes do.
+ * Retiming costs a fifth of the script that new keyframes do. The arc starts
+ * by a negative delay, because Safari's compositor ignores `iterationStart`.
  */
 export function arcTiming(
   fromDeg: number,
   toDeg: number,
   forMs: number,
-): Required<
-  Pick<EffectTiming, 'direction' | 'iterationStart' | 'iterations'>
-> & { duration: number } {
+): ArcTiming {
   const isBack = toDeg < fromDeg;
-  const iterations = Math.abs(toDeg - fromDeg) / 360;
+  const startTurns = wrapDeg(isBack ? -fromDeg : fromDeg) / 360;
+  const turns = Math.abs(toDeg - fromDeg) / 360;
+  const duration = turns > 0 ? forMs / turns : forMs;
   return {
     direction: isBack ? 'reverse' : 'normal',
-    iterationStart: wrapDeg(isBack ? -fromDeg : fromDeg) / 360,
-    iterations,
-    duration: iterations > 0 ? forMs / iterations : forMs,
+    delay: -startTurns * duration,
+    iterations: startTurns + turns,
+    duration,
   };
 }

@@ -2,6 +2,7 @@ import { arcTiming } from './arc';
 import { FADE_IN_MS, STEP_MS, type Turn } from './types';
 
 const WHOLE_TURN = { transform: ['rotate(0deg)', 'rotate(360deg)'] };
+const UNSEEN_STEP_DEG = 4;
 
 /**
  * A browser has no UI thread, and repaints for each turn made by a script. An
@@ -15,7 +16,8 @@ export function turnElement(
   const effect = new KeyframeEffect(element, WHOLE_TURN, { fill: 'both' });
   const animation = new Animation(effect);
   const step = (deg: number, lastDeg: number): void => {
-    const fromDeg = isTiny ? deg : lastDeg;
+    const isUnseen = isTiny && Math.abs(deg - lastDeg) < UNSEEN_STEP_DEG;
+    const fromDeg = isUnseen ? deg : lastDeg;
     effect.updateTiming(arcTiming(way * fromDeg, way * deg, STEP_MS));
     // One start for all, so that a label and the dial under it turn together.
     animation.startTime = document.timeline.currentTime;

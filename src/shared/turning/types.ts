@@ -18,7 +18,7 @@ export interface Turn {
   /** Turns anticlockwise. */
   readonly isReversed?: boolean;
   readonly fadesIn?: boolean;
-  /** Too small for a step to show, so a browser is spared the easing. */
+  /** Too small for a short step to show, so a browser is spared its easing. */
   readonly isTiny?: boolean;
 }
 
