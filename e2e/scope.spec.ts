@@ -132,6 +132,51 @@ test('case 12: facing east, an aircraft to the north is on the left and labels s
   expect(await turnOf(part(page, 'facing'))).toBe(0);
 });
 
+test('labels and compass letters stay upright in every frame of a wide turn', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([A]);
+  await app.open({
+    settings: { orientation: 'heading' },
+    devices: ['compass'],
+  });
+  await point(page, 0);
+  const upright = [
+    part(page, 'label-400a1b'),
+    part(page, 'dial').getByText('N', { exact: true }),
+  ];
+  await expect(upright[0]).toBeVisible();
+  for (const deg of [170, 300, 200]) {
+    await point(page, deg);
+    for (let look = 0; look < 8; look++) {
+      for (const one of upright)
+        expect(Math.abs(await turnOf(one))).toBeLessThanOrEqual(4);
+    }
+  }
+  await expect.poll(() => turnOf(part(page, 'turning'))).toBe(160);
+});
+
+test('the face follows a change of theme, and an aircraft that leaves', async ({
+  page,
+  app,
+}) => {
+  app.standIn.setFlights([A, EAST]);
+  await app.open();
+  const fill = () =>
+    part(page, 'observer').evaluate((path) => getComputedStyle(path).fill);
+  await expect(part(page, 'label-400002')).toBeVisible();
+  const light = await fill();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(fill).not.toBe(light);
+  await expect(part(page, 'label-400002')).toHaveCount(1);
+
+  app.standIn.amend('400002', { onGround: true });
+  await app.advance(6);
+  await expect(part(page, 'label-400002')).toHaveCount(0);
+  await expect(part(page, 'blips-print')).toHaveCount(0);
+});
+
 test('case 14: a compass that flickers across north never swings the dial round', async ({
   page,
   app,

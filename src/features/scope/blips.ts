@@ -20,6 +20,9 @@ export interface Blip extends Point {
   readonly speed: number;
 }
 
+/** `rank` is 0 for the most important. */
+export type BlipTest = (blip: Blip, rank: number) => boolean;
+
 /** The lens now and a moment later, to tell how fast things cross the dial. */
 export interface Plotting {
   readonly nowMs: number;

@@ -23,12 +23,12 @@ function closestIn(
   spot: LatLon,
   roughS: number,
   nowMs: number,
-): number {
+): number | null {
   const squared = (byS: number): number =>
     distanceM(spot, forecastAt(track, nowMs, roughS + byS)) ** 2;
   const [before, at, after] = [squared(-1), squared(0), squared(1)];
   const offS = (before - after) / (2 * (before - 2 * at + after));
-  return Math.abs(offS) < 5 && roughS < LONGEST_S ? roughS + offS : 0;
+  return Math.abs(offS) < 5 && roughS < LONGEST_S ? roughS + offS : null;
 }
 
 export function courseOf(
@@ -38,15 +38,9 @@ export function courseOf(
 ): Course | null {
   if (isStale || eased.track.estimate.speedMps === 0) return null;
   const closestInS =
-    closestAtMs === null
-      ? 0
-      : closestIn(
-          eased.track,
-          viewpoint.spot,
-          (closestAtMs - nowMs) / 1000,
-          nowMs,
-        );
-  const lengthS = Math.max(SHORTEST_S, closestInS + PAST_CLOSEST_S);
+    closestAtMs &&
+    closestIn(eased.track, viewpoint.spot, (closestAtMs - nowMs) / 1000, nowMs);
+  const lengthS = Math.max(SHORTEST_S, (closestInS ?? 0) + PAST_CLOSEST_S);
 
   const shown = poseAt(eased, nowMs);
   const actual = positionAt(eased.track, nowMs);
@@ -61,6 +55,6 @@ export function courseOf(
     points: Array.from({ length: STEPS + 1 }, (_, step) =>
       pointAt(lengthS * (step / STEPS) ** 1.4),
     ),
-    closest: closestInS > 0 ? pointAt(closestInS) : null,
+    closest: closestInS && closestInS > 0 ? pointAt(closestInS) : null,
   };
 }

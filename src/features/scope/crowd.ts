@@ -1,5 +1,6 @@
 import {
   type Blip,
+  type BlipTest,
   type Dress,
   dressOf,
   PACKED,
@@ -7,16 +8,16 @@ import {
   plotBlip,
   withoutJump,
 } from './blips';
-import { fillLanes, LANES_EVERY, type Lane, looksSame } from './lanes';
-import type { Roster } from './roster';
+import { fillLanes, type Lane, looksSame } from './lanes';
+import type { Member, Roster } from './roster';
 import type { ScopeInput } from './types';
 
 /** The blips of one roster. */
 export interface Crowd {
   readonly roster: Roster;
   readonly dress: Dress;
-  /** Counts the draws, to give each lane its turn. */
-  readonly draw: number;
+  /** Gives each lane its turn. */
+  readonly drawCount: number;
   /** Plotted at each draw, the most important first. */
   readonly active: readonly Blip[];
   /** The rest of a packed sky, the slowest lane first. */
@@ -25,18 +26,7 @@ export interface Crowd {
   readonly blips: readonly Blip[];
 }
 
-function restingLanes(
-  last: Crowd,
-  next: Pick<Crowd, 'roster' | 'dress' | 'draw'>,
-  nowMs: number,
-): Lane[] {
-  const { roster, dress, draw } = next;
-  const resting = last.lanes.filter(({ every }) => draw % every !== 0);
-  if (roster === last.roster) return resting;
-  return roster.size > PACKED && isSameDress(dress, last.dress)
-    ? resting.filter((lane) => looksSame(lane, roster, nowMs))
-    : [];
-}
+const LANES_EVERY = [8, 4, 2];
 
 function isSameDress(a: Dress, b: Dress): boolean {
   return (
@@ -46,43 +36,75 @@ function isSameDress(a: Dress, b: Dress): boolean {
   );
 }
 
+/** The lanes that need no plotting at the draw after `last`. */
+function restingLanes(
+  last: Crowd,
+  roster: Roster,
+  dress: Dress,
+  nowMs: number,
+): Lane[] {
+  const resting = last.lanes.filter(
+    ({ every }) => (last.drawCount + 1) % every !== 0,
+  );
+  if (roster === last.roster) return resting;
+  return roster.size > PACKED && isSameDress(dress, last.dress)
+    ? resting.filter((lane) => looksSame(lane, roster, nowMs))
+    : [];
+}
+
+function withLanes(active: readonly Blip[], lanes: readonly Lane[]): Blip[] {
+  return active.concat(...lanes.map(({ blips }) => blips));
+}
+
+function byImportance(a: Blip, b: Blip): number {
+  return b.member.importance - a.member.importance;
+}
+
 /** `last` is null after a change of lens, when blips may jump and none rests. */
 export function nextCrowd(
   last: Crowd | null,
   roster: Roster,
   input: ScopeInput,
   plotting: Plotting,
+  staysActive: BlipTest,
 ): Crowd {
   const dress = dressOf(input, roster.size);
-  const draw = last ? last.draw + 1 : 0;
-  const resting = last
-    ? restingLanes(last, { roster, dress, draw }, plotting.nowMs)
-    : [];
-  const due = last?.lanes.filter((lane) => !resting.includes(lane)) ?? [];
-
-  const plotted: Blip[] = [];
-  for (const was of last?.active.concat(...due.map(({ blips }) => blips)) ??
-    []) {
-    const member = roster.get(was.icao24);
-    if (member)
-      plotted.push(withoutJump(plotBlip(member, plotting, dress), was));
+  const plot = (member: Member): Blip => plotBlip(member, plotting, dress);
+  if (!last) {
+    const blips = Array.from(roster.values(), plot).sort(byImportance);
+    return { roster, dress, drawCount: 0, active: blips, lanes: [], blips };
   }
-  if (roster !== last?.roster) {
+
+  const resting = restingLanes(last, roster, dress, plotting.nowMs);
+  const due = last.lanes.filter((lane) => !resting.includes(lane));
+  const plotted: Blip[] = [];
+  for (const was of withLanes(last.active, due)) {
+    const member = roster.get(was.icao24);
+    if (member) plotted.push(withoutJump(plot(member), was));
+  }
+  if (roster !== last.roster) {
     roster.forEach((member, icao24) => {
-      if (last?.roster.has(icao24)) return;
-      plotted.push(plotBlip(member, plotting, dress));
+      if (!last.roster.has(icao24)) plotted.push(plot(member));
     });
   }
-  plotted.sort((a, b) => b.member.importance - a.member.importance);
 
-  const open =
-    last && roster.size > PACKED
-      ? LANES_EVERY.filter(
-          (every) => !resting.some((lane) => lane.every === every),
-        )
-      : [];
-  const { active, lanes: filled } = fillLanes(plotted, open);
+  const open = LANES_EVERY.filter(
+    (every) =>
+      roster.size > PACKED && !resting.some((lane) => lane.every === every),
+  );
+  const { active, lanes: filled } = fillLanes(
+    plotted.sort(byImportance),
+    open,
+    staysActive,
+  );
   const lanes = [...resting, ...filled].sort((a, b) => b.every - a.every);
-  const blips = active.concat(...lanes.map((lane) => lane.blips));
-  return { roster, dress, draw, active, lanes, blips };
+  const drawCount = last.drawCount + 1;
+  return {
+    roster,
+    dress,
+    drawCount,
+    active,
+    lanes,
+    blips: withLanes(active, lanes),
+  };
 }

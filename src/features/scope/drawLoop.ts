@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { PACKED } from './blips';
 import { type Frame, isUpToDate, nextFrame } from './frame';
 import type { ScopeInput, ScopeSky, ScopeView, SkyFeed } from './types';
 
@@ -17,7 +18,7 @@ export interface DrawLoop {
 
 /** Labels are laid out again this long after a turn, or at once after a wide one. */
 const RELAYOUT_MS = 400;
-const WIDE_TURN_DEG = 15;
+const WIDE_TURN_DEG = { open: 4, packed: 15 };
 /** A new focus reaches the card two frames before the scope starts to glide. */
 const CARD_FIRST_MS = 32;
 
@@ -58,8 +59,11 @@ export function createDrawLoop(): DrawLoop {
       wakeAt(nowMs + (isNewFocus ? CARD_FIRST_MS : 0), nowMs);
     });
     onTurn = (fromDeg) => {
-      const laidDeg = frames.getState()?.layout.upDeg ?? 0;
-      const isWide = Math.abs(upDeg - laidDeg) >= WIDE_TURN_DEG;
+      const last = frames.getState();
+      if (!last) return;
+      const laidDeg = last.layout.upDeg;
+      const fill = last.plot.blips.length > PACKED ? 'packed' : 'open';
+      const isWide = Math.abs(upDeg - laidDeg) >= WIDE_TURN_DEG[fill];
       if (!isWide && fromDeg !== laidDeg) return;
       const nowMs = skyNowMs();
       wakeAt(nowMs + (isWide ? 0 : RELAYOUT_MS), nowMs);

@@ -1,4 +1,5 @@
-import { type Layout, nextLayout } from './labels/layout';
+import { type Layout, mayBeLabelled, nextLayout } from './labels/layout';
+import { quotaOf } from './labels/quota';
 import { restMs } from './pace';
 import { nextPlot, type Plot } from './plot';
 import type { ScopeInput } from './types';
@@ -46,7 +47,11 @@ export function nextFrame(
       layout: nextLayout(last.layout, last.plot, upDeg, nowMs),
     };
   }
-  const plot = nextPlot(last?.plot ?? null, input, nowMs);
+  const staysActive = mayBeLabelled(
+    last?.layout ?? null,
+    quotaOf(input.dial, true),
+  );
+  const plot = nextPlot(last?.plot ?? null, input, nowMs, staysActive);
   return {
     plot,
     layout: nextLayout(last?.layout ?? null, plot, upDeg, nowMs),

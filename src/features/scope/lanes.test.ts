@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { dialOf } from './dial';
 import { nextFrame } from './frame';
 import { audit } from './testing/audit';
 import { crowd, scripted, viewpointOf, watch } from './testing/watch';
@@ -42,4 +43,34 @@ test('a resting blip shows an emergency, the focus, an outage or its leaving at 
   expect(after({ inView: others })).toMatchObject([
     { member: { isLeaving: true } },
   ]);
+});
+
+test('a labelled blip is never put in a lane, even on a tablet', () => {
+  const view = { dial: dialOf(700, 1) };
+  let labelled = [];
+  for (const { plot, layout } of watch(
+    scripted(crowd(300), 30),
+    viewpointOf(),
+    view,
+  )) {
+    const resting = plot.lanes.flatMap(({ blips }) => blips);
+    expect(resting.filter(({ icao24 }) => labelled.includes(icao24))).toEqual(
+      [],
+    );
+    labelled = layout.labels.map(({ key }) => key);
+  }
+});
+
+test('a sky that empties and fills again loses and doubles no blip', () => {
+  const { input } = last.plot;
+  let frame = last;
+  for (const count of [290, 60, 100, 300]) {
+    const next = { ...input, inView: input.inView.slice(0, count) };
+    const endMs = frame.plot.atMs + 1000;
+    while (frame.plot.atMs < endMs) {
+      frame = nextFrame(frame, next, 0, Math.ceil(frame.dueMs));
+    }
+    const addresses = (list) => list.map(({ icao24 }) => icao24).sort();
+    expect(addresses(frame.plot.blips)).toEqual(addresses(next.inView));
+  }
 });

@@ -1,5 +1,5 @@
-import { type Blip, isStaleAt } from './blips';
-import type { Roster } from './roster';
+import { type Blip, type BlipTest, isStaleAt } from './blips';
+import type { Member, Roster } from './roster';
 
 /** Slow blips of a packed sky, which are plotted only at some draws. */
 export interface Lane {
@@ -10,16 +10,7 @@ export interface Lane {
   readonly speed: number;
 }
 
-export const LANES_EVERY = [8, 4, 2];
-
-/** These may have a label or a trail, so they are plotted at each draw. */
-const FOREMOST = 20;
-
-function isPlain({ isFocus, member }: Blip): boolean {
-  return !isFocus && isRestful(member);
-}
-
-function isRestful(member: Blip['member']): boolean {
+function isRestful(member: Member): boolean {
   return (
     member.standing === 'ordinary' &&
     member.opacity === 1 &&
@@ -47,17 +38,18 @@ export function looksSame(
 export function fillLanes(
   ranked: readonly Blip[],
   open: readonly number[],
+  staysActive: BlipTest,
 ): { active: Blip[]; lanes: Lane[] } {
   let fastest = 0;
   for (const { speed } of ranked) fastest = Math.max(fastest, speed);
-  const active = ranked.slice(0, FOREMOST);
+  const active: Blip[] = [];
   const lanes = open.map((every) => ({ every, blips: [] as Blip[], speed: 0 }));
-  for (const blip of ranked.slice(FOREMOST)) {
+  ranked.forEach((blip, rank) => {
     const lane = lanes.find(({ every }) => blip.speed * every <= fastest);
-    if (lane && isPlain(blip)) {
+    if (lane && isRestful(blip.member) && !staysActive(blip, rank)) {
       lane.blips.push(blip);
       lane.speed = Math.max(lane.speed, blip.speed);
     } else active.push(blip);
-  }
+  });
   return { active, lanes };
 }

@@ -1,4 +1,4 @@
-import { AHEAD_MS, type Blip, speedOver } from './blips';
+import { AHEAD_MS, type Blip, type BlipTest, speedOver } from './blips';
 import { type Course, courseOf } from './course';
 import { type Crowd, nextCrowd } from './crowd';
 import { poseAt } from './easing';
@@ -46,10 +46,12 @@ function nextGlide(
   return last.glide && !isOver(last.glide, nowMs) ? last.glide : null;
 }
 
+/** `staysActive` picks the blips of a packed sky that are plotted at each draw. */
 export function nextPlot(
   last: Plot | null,
   input: ScopeInput,
   nowMs: number,
+  staysActive: BlipTest,
 ): Plot {
   const { dial, viewpoint } = input;
   const elapsedMs = last ? Math.abs(nowMs - last.atMs) : 0;
@@ -77,7 +79,13 @@ export function nextPlot(
     elapsedMs > PAUSE_MS ||
     callsForGlide(last.input, input);
   const plotting = { nowMs, project, projectAhead };
-  const crowd = nextCrowd(isReframed ? null : last, roster, input, plotting);
+  const crowd = nextCrowd(
+    isReframed ? null : last,
+    roster,
+    input,
+    plotting,
+    staysActive,
+  );
   const focus = crowd.active.find((blip) => blip.isFocus) ?? null;
   const observer = project(viewpoint.spot);
   return {
@@ -86,7 +94,7 @@ export function nextPlot(
     roster,
     active: crowd.active,
     dress: crowd.dress,
-    draw: crowd.draw,
+    drawCount: crowd.drawCount,
     lanes: crowd.lanes,
     blips: crowd.blips,
     lens,

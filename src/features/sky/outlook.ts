@@ -1,4 +1,5 @@
 import type { Aircraft } from '../../shared/api/aircraft';
+import { unseenEmergencies } from '../focus/emergency';
 import { explainEmptySky, justPassed } from '../focus/emptySky';
 import type { EmptySky } from '../focus/types';
 import { forecastPass } from '../visibility/pass';
@@ -37,4 +38,9 @@ export function closestAtMs(state: SkyState): number | null {
   const { closest, leavesInS } = passOf(state) ?? {};
   if (!closest || closest.inS + 1 >= (leavesInS ?? Infinity)) return null;
   return state.skyMs + closest.inS * 1000;
+}
+
+/** The emergencies that are near but out of view. */
+export function unseenOf({ sightings }: SkyState): Sighting[] {
+  return unseenEmergencies(sightings).map(({ sighting }) => sighting);
 }

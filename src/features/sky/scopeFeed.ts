@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Unwatch } from '../../device/types';
 import { unwatchAll } from '../../device/unwatchAll';
-import { unseenEmergencies } from '../focus/emergency';
 import type { ScopeSky } from '../scope/types';
-import { closestAtMs } from './outlook';
+import { closestAtMs, unseenOf } from './outlook';
 import { useAlerts } from './pro/raiseAlerts';
 import { useSky } from './useSky';
 
@@ -12,8 +11,8 @@ export const scopeFeed = createStore<ScopeSky | null>(() => null);
 
 function refresh(): void {
   const sky = useSky.getState();
-  const { viewpoint, sightings, inView, focused, health } = sky;
-  const unseen = unseenEmergencies(sightings).map(({ sighting }) => sighting);
+  const { viewpoint, inView, focused, health } = sky;
+  const unseen = unseenOf(sky);
   const marks = [...new Set([...unseen, ...useAlerts.getState().marks])];
   const isGrey =
     health.kind === 'holding' ? health.isGrey : health.kind !== 'live';
@@ -34,6 +33,7 @@ export function feedScope(): Unwatch {
   refresh();
   return unwatchAll(
     useSky.subscribe((now, before) => {
+      // Each step that moves anything surveys the sky anew; a touch does not.
       if (now.sightings !== before.sightings) refresh();
     }),
     useAlerts.subscribe((now, before) => {

@@ -38,10 +38,12 @@ export function Face({
       ({ id }) => id,
       ({ id }) => pathPart(id, palette),
     );
+    // A new size or theme makes the parts anew, and those were up already.
+    let fadesIn = false;
     const showLabels = keyedChildren<Label>(
       tags.current,
       ({ key }) => key,
-      ({ key }) => labelPart(key, dial, palette, up),
+      ({ key }) => labelPart(key, dial, palette, { by: up, fadesIn }),
     );
     let layers: Layer[] = [];
     const show = (frame: Frame | null, was: Frame | null): void => {
@@ -55,6 +57,7 @@ export function Face({
       showLabels(inSteadyOrder(layout.labels));
     };
     show(frames.getState(), null);
+    fadesIn = true;
     const unwatch = frames.subscribe(show);
     return () => {
       unwatch();

@@ -1,6 +1,6 @@
 import type { Palette } from '../../../shared/design/tokens';
 import { turnElement } from '../../../shared/turning/turnElement';
-import type { Angle } from '../../../shared/turning/types';
+import type { Turn } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
 import { hangsSame, lineStyles, pixelOf, plateStyle } from '../drawing/caption';
 import type { Label } from '../labels/seating';
@@ -19,7 +19,7 @@ export function labelPart(
   key: string,
   dial: Dial,
   palette: Palette,
-  up: Angle,
+  turn: Turn,
 ): Part<Label> {
   const [title, detail] = [box(''), box('')];
   const plate = box(
@@ -50,6 +50,6 @@ export function labelPart(
     was = label;
     wasAt = at;
   };
-  const remove = turnElement(plate, { by: up, fadesIn: true });
+  const remove = turnElement(plate, turn);
   return { element, show, remove };
 }

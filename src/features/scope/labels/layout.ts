@@ -1,7 +1,7 @@
-import { type Blip, isNoteworthy } from '../blips';
+import { type Blip, type BlipTest, isNoteworthy } from '../blips';
 import type { Plot } from '../plot';
 import { floorOf } from './floor';
-import { quotaOf } from './quota';
+import { type Quota, quotaOf } from './quota';
 import {
   blipRequest,
   observerRequest,
@@ -20,6 +20,18 @@ export interface Layout {
 /** A label that is up keeps its rank until another is this much higher. */
 const INCUMBENT_DEG = 8;
 
+function isShownIn(layout: Layout | null, { icao24 }: Blip): boolean {
+  return layout?.tenures.get(icao24)?.isShown === true;
+}
+
+/** The foremost blips, and those that have a label now. */
+export function mayBeLabelled(
+  last: Layout | null,
+  { candidates }: Quota,
+): BlipTest {
+  return (blip, rank) => rank < candidates || isShownIn(last, blip);
+}
+
 /** Seats labels in order of importance. Ring labels take what room is left. */
 export function nextLayout(
   last: Layout | null,
@@ -29,16 +41,12 @@ export function nextLayout(
 ): Layout {
   const before = last?.tenures ?? new Map<string, Tenure>();
   const floor = floorOf(plot, upDeg, last !== null && last.upDeg !== upDeg);
-  const { most, candidates, rounds } = quotaOf(plot.input.dial, floor.isPacked);
-  const isShown = (blip: Blip): boolean =>
-    before.get(blip.icao24)?.isShown === true;
+  const quota = quotaOf(plot.input.dial, floor.isPacked);
   const worth = (blip: Blip): number =>
-    blip.member.importance + (isShown(blip) ? INCUMBENT_DEG : 0);
+    blip.member.importance + (isShownIn(last, blip) ? INCUMBENT_DEG : 0);
   const aircraft = plot.active
-    .filter(
-      (blip, rank) =>
-        !blip.member.isLeaving && (rank < candidates || isShown(blip)),
-    )
+    .filter(mayBeLabelled(last, quota))
+    .filter(({ member }) => !member.isLeaving)
     .sort((a, b) => worth(b) - worth(a));
   const requests = new Map<Blip, Request>();
   const requestOf = (blip: Blip): Request => {
@@ -84,8 +92,8 @@ export function nextLayout(
     }
     floor.claims.clear();
   };
-  fillTo(most, (blip) => (isNoteworthy(blip) ? 'needed' : 'spare'));
-  for (const [count, need] of rounds) fillTo(count, () => need);
+  fillTo(quota.most, (blip) => (isNoteworthy(blip) ? 'needed' : 'spare'));
+  for (const [count, need] of quota.rounds) fillTo(count, () => need);
   for (const ring of plot.rings) {
     if (ring.opacity > 0.5)
       place(ringRequest(ring, plot), floor.isPacked ? 'needed' : 'wanted');

@@ -45,3 +45,12 @@ test('it stands still until then, and gives only so much', () => {
     expect(apartPt(label.shift, STILL)).toBeLessThan(18.01);
   }
 });
+
+test('it goes back to its seat once the way is clear', () => {
+  let { label } = [...pressed(18)].at(-1);
+  expect(apartPt(label.shift, STILL)).toBeGreaterThan(10);
+  for (let draw = 0; draw < 70; draw++) {
+    label = yielding(label, floorOf(plot, 0, false));
+  }
+  expect(label.room).toEqual(start.room);
+});

@@ -1,7 +1,7 @@
 import { rotator } from '../projection';
 import type { Point } from '../types';
 import { type Floor, HIDING_COST } from './floor';
-import { farthestCorner, pushFrom, type Room } from './room';
+import { farthestCorner, pushFrom, type Room, STILL } from './room';
 import { fits, type Label, labelAt } from './seating';
 
 /** A label starts to yield this far from another, and a little nearer to a blip. */
@@ -9,6 +9,7 @@ const MARGIN_PT = 3;
 const BLIP_MARGIN_PT = 2;
 /** In one draw, as for a blip. */
 const STEP_PT = 1.45;
+const RETURN_STEP_PT = 0.3;
 /** Any farther, and it would be on another side. */
 const FARTHEST_PT = 18;
 
@@ -45,9 +46,23 @@ function pressureOn({ room }: Label, floor: Floor): Pressure {
   return sum;
 }
 
+/** A step back toward the seat, if nothing presses there either. */
+function returning(label: Label, floor: Floor): Label {
+  const { x, y } = label.shift;
+  const left = 1 - RETURN_STEP_PT / Math.hypot(x, y);
+  const shift = left > 0 ? { x: x * left, y: y * left } : STILL;
+  const slid = labelAt(label.request, label.seatIndex, floor, shift);
+  return pressureOn(slid, floor).depthPt === 0 && fits(slid, floor, false)
+    ? slid
+    : label;
+}
+
 /** Slides a label a little away from what closes in, so that it keeps its side. */
 export function yielding(label: Label, floor: Floor): Label {
   const pressure = pressureOn(label, floor);
+  if (pressure.depthPt === 0 && label.shift !== STILL && !floor.isTurning) {
+    return returning(label, floor);
+  }
   const pushPt = Math.hypot(pressure.x, pressure.y);
   if (pushPt < 0.2) return label;
   const share = Math.min(1, STEP_PT / pushPt);
