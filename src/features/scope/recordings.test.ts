@@ -5,8 +5,8 @@ import { dialOf } from './dial';
 import { audit } from './testing/audit';
 import { flownOn, viewpointOf, watch } from './testing/watch';
 
-/** The dials of a 390 × 844 and a 360 × 640 screen. */
-const RUNS = [358, 284].flatMap((sizePt) =>
+/** The dials of a 390 × 844 and a 360 × 640 screen, and the latter with a banner. */
+const RUNS = [358, 284, 270].flatMap((sizePt) =>
   ['overhead', 'near', 'normal', 'far'].flatMap((reach) => [
     [sizePt, reach, 'aircraft'],
     [sizePt, reach, 'observer'],

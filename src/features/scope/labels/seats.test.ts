@@ -8,7 +8,7 @@ const range = (min, max) =>
 const ANCHOR = { x: 20, y: -35 };
 const NO_SHIFT = { x: 0, y: 0 };
 const shifts = fc
-  .tuple(range(0, 360), range(0, 18))
+  .tuple(range(0, 360), range(0, 24))
   .map((way) => polar(...way));
 const seatings = fc.record({
   radiusPt: range(4, 18),
@@ -66,7 +66,7 @@ test('a seat keeps its compass side however the dial turns', () => {
 test('a ring’s label yields along its ring', () => {
   fc.assert(
     fc.property(
-      range(19, 170),
+      range(25, 170),
       fc.nat(23),
       shifts,
       (radiusPt, index, shift) => {

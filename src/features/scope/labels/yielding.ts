@@ -11,7 +11,7 @@ const BLIP_MARGIN_PT = 2;
 const STEP_PT = 1.45;
 const RETURN_STEP_PT = 0.3;
 /** Any farther, and it would be on another side. */
-const FARTHEST_PT = 18;
+const FARTHEST_PT = 24;
 
 interface Pressure {
   x: number;
