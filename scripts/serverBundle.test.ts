@@ -9,7 +9,11 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { HERE, startFeedServer } from '../server/testing/feedServer';
+import {
+  HERE,
+  HERE_LATITUDE,
+  startFeedServer,
+} from '../server/testing/feedServer';
 import { startProcess } from '../server/testing/processes';
 import { bundleServer } from './serverBundle';
 
@@ -68,7 +72,7 @@ test('--api-only serves no page, and a signal answers waiting phones first', asy
   await expect.poll(() => feed.requests, { timeout: 5000 }).toHaveLength(1);
   expect(await server.stop()).toBe(0);
   expect((await waiting).status).toBe(503);
-  expect(server.output()).not.toContain('51.5');
+  expect(server.output()).not.toMatch(HERE_LATITUDE);
 });
 
 test.each([

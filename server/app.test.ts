@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { precompress } from '../scripts/precompress';
 import { buildApp } from './app';
 import { parseFeed } from './feed/parse';
-import { feedText, HERE, ROW } from './testing/feedServer';
+import { feedText, HERE, HERE_LATITUDE, ROW } from './testing/feedServer';
 
 function sourcesOf(...rows) {
   const picture = parseFeed(feedText(rows, 1_700_000_000_000));
@@ -103,7 +103,7 @@ test('only a fault is logged, and without the position', async () => {
     { error: 'The server failed.' },
   ]);
   expect(log.mock.calls).toEqual([[expect.stringContaining('broken')]]);
-  expect(log.mock.calls[0][0]).not.toContain('51.5');
+  expect(log.mock.calls[0][0]).not.toMatch(HERE_LATITUDE);
 });
 
 test.each([

@@ -5,6 +5,7 @@ import { readSettings } from './settings';
 import {
   feedText,
   HERE,
+  HERE_LATITUDE,
   healthy,
   ROW,
   startFeedServer,
@@ -67,7 +68,7 @@ describe.concurrent('over real sockets', () => {
         PATIENCE,
       );
       expect((await app.inject(HERE)).json()).toHaveLength(1);
-      expect(log.mock.calls.join()).not.toContain('51.5');
+      expect(log.mock.calls.join()).not.toMatch(HERE_LATITUDE);
     },
   );
 

@@ -21,6 +21,8 @@ export const ROW = {
 
 /** A request whose area holds ROW. */
 export const HERE = '/aircraft?lat=51.5&lon=-0.5&radiusNm=54';
+/** Its latitude, but not the seconds of a log line's time, as in 09:56:51.509. */
+export const HERE_LATITUDE = /(?<!T\d\d:\d\d:)51\.5/;
 
 export function feedText(rows: readonly unknown[], now = Date.now()): string {
   return JSON.stringify({ ac: rows, msg: 'No error', now });
