@@ -14,7 +14,8 @@ jest.mock('../../../device/power', () => ({
 
 // The worst kind of crash: its message quotes the exact position.
 jest.mock('../../scope/components/Scope', () => ({
-  Scope({ viewpoint }) {
+  Scope({ sky }) {
+    const viewpoint = require('zustand').useStore(sky)?.viewpoint;
     if (mockIsBroken)
       throw new Error(`Cannot draw ${JSON.stringify(viewpoint)}`);
     return null;
