@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from './support/fixture';
 import { THREE_IN_VIEW } from './support/flights';
 import { swipe } from './support/touch';
+import { turnOf } from './support/turn';
 
 let card: Locator;
 let reason: Locator;
@@ -175,10 +176,7 @@ test('the look arrow turns with the compass', async ({ page, app }) => {
   const arrow = page.getByTestId('look-arrow');
   await expect(arrow).toHaveAttribute('style', /rotate\(13[45](\.\d+)?deg\)/);
   await page.evaluate(() => window.localDevices.compass.point(90));
-  await expect(arrow.locator('..')).toHaveAttribute(
-    'style',
-    /rotate\(-90deg\)/,
-  );
+  await expect.poll(() => turnOf(arrow.locator('..'))).toBe(-90);
 });
 
 test('military and special-interest aircraft wear their badges', async ({

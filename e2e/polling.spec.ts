@@ -1,4 +1,3 @@
-import { PALETTES } from '../src/shared/design/tokens';
 import { expect, test } from './support/fixture';
 import { THREE_IN_VIEW } from './support/flights';
 
@@ -14,9 +13,7 @@ test('check 9: offline keeps the picture, greys it, and resumes', async ({
 }) => {
   await app.open();
   const banner = page.getByTestId('banner-offline');
-  const grey = page.locator(
-    `[data-testid=scope] path[fill="${PALETTES.light.stale}"]`,
-  );
+  const grey = page.getByTestId(/^scope-(blips|focus)-stale/);
   await expect(page.getByTestId('focus-card')).toBeVisible();
 
   await context.setOffline(true);
@@ -24,7 +21,7 @@ test('check 9: offline keeps the picture, greys it, and resumes', async ({
   await app.advance(10);
   await expect(grey).toHaveCount(0);
   await app.advance(21);
-  await expect(grey.first()).toBeAttached();
+  await expect(grey.first()).toHaveCSS('fill', 'rgb(143, 139, 134)');
   await app.advance(60);
   await expect(banner).toContainText('1 min old');
   await expect(page.getByTestId('focus-card')).toContainText('BA 117');
