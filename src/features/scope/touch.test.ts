@@ -65,3 +65,15 @@ test('out of view, only an emergency can be tapped', () => {
   );
   expect(taken).toEqual([['400002'], []]);
 });
+
+test('a label is taken when the only blip in reach has the focus already', () => {
+  const shown = frameOf([
+    { distanceM: 500 },
+    { bearingDeg: 90, distanceM: 9000 },
+  ]);
+  const label = shown.layout.labels.find(({ key }) => key === '400002');
+  const at = { x: 21, y: 0 };
+  const labels = [{ ...label, room: { ...label.room, ...at } }];
+  const beside = { ...shown, layout: { ...shown.layout, labels } };
+  expect(tap(at, null, 0, beside).cluster[0]).toBe('400002');
+});

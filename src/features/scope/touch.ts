@@ -37,11 +37,9 @@ function clusterAt(
       (blip) => apartPt(blip, northUp) <= Math.max(REACH_PT, blip.radiusPt),
     )
     .sort((a, b) => apartPt(a, northUp) - apartPt(b, northUp));
-  if (near.length > 0) return near.map(({ icao24 }) => icao24);
   const label = layout.labels.find(({ room }) => isWithin(at, room));
-  return tappable
-    .filter(({ icao24 }) => icao24 === label?.key)
-    .map(({ icao24 }) => icao24);
+  const named = tappable.filter(({ icao24 }) => icao24 === label?.key);
+  return [...new Set([...near, ...named])].map(({ icao24 }) => icao24);
 }
 
 /**

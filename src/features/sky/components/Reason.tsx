@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Glyph } from '../../../shared/components/Glyph';
@@ -8,7 +8,7 @@ import { reasonLine } from '../../focus/wording';
 import { sendToSky, useSky } from '../useSky';
 import { AUTOMATIC_HINT } from '../wording';
 
-export function Reason(): ReactElement | null {
+export const Reason = memo(function Reason(): ReactElement | null {
   const reason = useSky(useShallow((sky) => sky.reason));
   if (!reason) return null;
   if (reason.kind !== 'pick') {
@@ -43,4 +43,4 @@ export function Reason(): ReactElement | null {
       </View>
     </Press>
   );
-}
+});
