@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { dialOf } from './dial';
 import { nextFrame } from './frame';
+import { apartPt } from './projection';
 import { audit } from './testing/audit';
 import { crowd, scripted, viewpointOf, watch } from './testing/watch';
 
@@ -72,5 +73,14 @@ test('a sky that empties and fills again loses and doubles no blip', () => {
     }
     const addresses = (list) => list.map(({ icao24 }) => icao24).sort();
     expect(addresses(frame.plot.blips)).toEqual(addresses(next.inView));
+  }
+});
+
+test('a resting trail still starts under its blip', () => {
+  for (const { plot } of frames) {
+    for (const { blip, points } of plot.trails) {
+      const now = plot.blips.find(({ icao24 }) => icao24 === blip.icao24);
+      expect(apartPt(points[0], now)).toBeLessThanOrEqual(1.5);
+    }
   }
 });

@@ -87,6 +87,11 @@ export function nextPlot(
     staysActive,
   );
   const focus = crowd.active.find((blip) => blip.isFocus) ?? null;
+  // At a lane's draw the trails of a packed sky rest; a blip hides its trail's lag.
+  const keepsTrails =
+    crowd.lanes.length > 0 &&
+    crowd.drawCount % 2 === 0 &&
+    last?.focus?.icao24 === focus?.icao24;
   const observer = project(viewpoint.spot);
   return {
     input,
@@ -103,7 +108,7 @@ export function nextPlot(
     observer,
     observerSpeed: speedOver(apartPt(observer, projectAhead(viewpoint.spot))),
     rings: ringsOf(lens, input),
-    trails: trailsOf(crowd.blips, plotting),
+    trails: last && keepsTrails ? last.trails : trailsOf(crowd.blips, plotting),
     course: focus && courseOf(focus, input, plotting),
   };
 }

@@ -13,7 +13,7 @@ function stretch(points: readonly Point[], tone: number): string {
   return linePath(points.slice(cut(tone), cut(tone + 1) + 1));
 }
 
-export function trailLayers({ trails, input }: Plot): Layer[] {
+function trace({ trails, input }: Plot): Layer[] {
   const { markScale } = input.dial;
   const own = trails.find(({ blip }) => blip.isFocus);
   const others = trails.filter((trail) => trail !== own);
@@ -33,4 +33,13 @@ export function trailLayers({ trails, input }: Plot): Layer[] {
       opacity: 0.75 * strength ** 0.6,
     },
   ]);
+}
+
+const traced = new WeakMap<Plot['trails'], Layer[]>();
+
+/** In a packed sky the trails outlive a draw, and are traced once. */
+export function trailLayers(plot: Plot): Layer[] {
+  const layers = traced.get(plot.trails) ?? trace(plot);
+  traced.set(plot.trails, layers);
+  return layers;
 }
