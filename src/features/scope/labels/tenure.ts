@@ -11,6 +11,8 @@ export interface Tenure {
   readonly seatIndex: number | null;
   readonly shift: Point;
   readonly isShown: boolean;
+  /** When it was last up. */
+  readonly shownAtMs: number;
   /** Until then it stays as it is, unless something runs into it. */
   readonly reviewAtMs: number;
 }
@@ -35,6 +37,8 @@ const COST_LIMITS: Readonly<Record<Need, number>> = {
 };
 const AFTER_MOVE_MS = 6000;
 const REVIEW_MS = 2000;
+/** A label that has been away this long may come back on any side. */
+const FORGOTTEN_MS = 20_000;
 
 function choose(
   request: Request,
@@ -60,7 +64,8 @@ function choose(
   ) {
     return held;
   }
-  if (need === 'spare' && old) return null;
+  const isRemembered = old && nowMs - was.shownAtMs < FORGOTTEN_MS;
+  if (need === 'spare' && isRemembered) return null;
   if (limit <= HIDING_COST) return bestSeat(request, null, floor, limit);
   const clear = held && bestSeat(request, null, floor, COST_LIMITS.wanted);
   return clear ?? bestSeat(request, held, floor, limit);
@@ -92,6 +97,7 @@ export function renew(
       seatIndex,
       shift: label?.shift ?? was?.shift ?? STILL,
       isShown,
+      shownAtMs: isShown ? nowMs : (was?.shownAtMs ?? 0),
       reviewAtMs,
     },
   };
