@@ -9,9 +9,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Turning } from '../../../shared/turning';
 import type { Dial } from '../dial';
 import type { DrawLoop } from '../drawLoop';
+import { useBrowserEvents } from '../useBrowserEvents';
 import { useScopeGesture } from '../useScopeGesture';
 import { useUpAngle } from '../useUpAngle';
-import { useWheelZoom } from '../useWheelZoom';
 import { Bezel } from './Bezel';
 import { Face } from './Face';
 import { Pin } from './Pin';
@@ -45,11 +45,11 @@ export const Instrument = memo(function Instrument({
     onPick,
     onZoom,
   });
-  const wheel = useWheelZoom(onZoom);
+  const view = useBrowserEvents(onZoom);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        ref={wheel}
+        ref={view}
         aria-hidden
         collapsable={false}
         testID="scope-dial"

@@ -4,14 +4,20 @@ import { clampZoom } from './lens';
 
 const ZOOM_PER_PIXEL = 0.01;
 
-/** Browsers report a trackpad's pinch as the wheel with Ctrl held. */
-export function useWheelZoom(
+/** Else a browser replays each tap as a mouse click, before it shows the new card. */
+function skipClick(event: TouchEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
+/** What the dial's gestures need in a browser, and not on a phone. */
+export function useBrowserEvents(
   onZoom: (change: (zoom: number) => number) => void,
 ): RefObject<View | null> {
   const view = useRef<View>(null);
   useEffect(() => {
     const element: unknown = view.current;
     if (Platform.OS !== 'web' || !(element instanceof HTMLElement)) return;
+    // A trackpad's pinch comes as the wheel with Ctrl held.
     const onWheel = (event: WheelEvent): void => {
       if (!event.ctrlKey) return;
       event.preventDefault();
@@ -20,7 +26,11 @@ export function useWheelZoom(
       );
     };
     element.addEventListener('wheel', onWheel, { passive: false });
-    return () => element.removeEventListener('wheel', onWheel);
+    element.addEventListener('touchend', skipClick);
+    return () => {
+      element.removeEventListener('wheel', onWheel);
+      element.removeEventListener('touchend', skipClick);
+    };
   }, [onZoom]);
   return view;
 }
