@@ -38,11 +38,9 @@ export interface Dress {
 }
 
 export const AHEAD_MS = 250;
-/** With more blips than this, none can be kept clear of the others. */
-export const PACKED = 80;
 
 const FRAME_PER_SIZE = 1.75;
-const LONGEST_STEP_PT = 1.45;
+export const LONGEST_STEP_PT = 1.45;
 const CATCH_UP_S = 0.3;
 const STALE_MS = 30_000;
 

@@ -1,9 +1,9 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import {
   type Blip,
   type BlipTest,
   type Dress,
   dressOf,
-  PACKED,
   type Plotting,
   plotBlip,
   withoutJump,
@@ -16,6 +16,7 @@ import type { ScopeInput } from './types';
 export interface Crowd {
   readonly roster: Roster;
   readonly dress: Dress;
+  readonly isPacked: boolean;
   /** Gives each lane its turn. */
   readonly drawCount: number;
   /** Plotted at each draw, the most important first. */
@@ -26,15 +27,9 @@ export interface Crowd {
   readonly blips: readonly Blip[];
 }
 
+/** With more blips than this, none can be kept clear of the others. */
+const PACKED = 80;
 const LANES_EVERY = [8, 4, 2];
-
-function isSameDress(a: Dress, b: Dress): boolean {
-  return (
-    a.crowdPt === b.crowdPt &&
-    a.focusIcao24 === b.focusIcao24 &&
-    a.isGrey === b.isGrey
-  );
-}
 
 /** The lanes that need no plotting at the draw after `last`. */
 function restingLanes(
@@ -47,7 +42,7 @@ function restingLanes(
     ({ every }) => (last.drawCount + 1) % every !== 0,
   );
   if (roster === last.roster) return resting;
-  return roster.size > PACKED && isSameDress(dress, last.dress)
+  return shallow(dress, last.dress)
     ? resting.filter((lane) => looksSame(lane, roster, nowMs))
     : [];
 }
@@ -69,13 +64,24 @@ export function nextCrowd(
   staysActive: BlipTest,
 ): Crowd {
   const dress = dressOf(input, roster.size);
+  const isPacked = roster.size > PACKED;
   const plot = (member: Member): Blip => plotBlip(member, plotting, dress);
   if (!last) {
     const blips = Array.from(roster.values(), plot).sort(byImportance);
-    return { roster, dress, drawCount: 0, active: blips, lanes: [], blips };
+    return {
+      roster,
+      dress,
+      isPacked,
+      drawCount: 0,
+      active: blips,
+      lanes: [],
+      blips,
+    };
   }
 
-  const resting = restingLanes(last, roster, dress, plotting.nowMs);
+  const resting = isPacked
+    ? restingLanes(last, roster, dress, plotting.nowMs)
+    : [];
   const due = last.lanes.filter((lane) => !resting.includes(lane));
   const plotted: Blip[] = [];
   for (const was of withLanes(last.active, due)) {
@@ -89,8 +95,7 @@ export function nextCrowd(
   }
 
   const open = LANES_EVERY.filter(
-    (every) =>
-      roster.size > PACKED && !resting.some((lane) => lane.every === every),
+    (every) => isPacked && !resting.some((lane) => lane.every === every),
   );
   const { active, lanes: filled } = fillLanes(
     plotted.sort(byImportance),
@@ -102,6 +107,7 @@ export function nextCrowd(
   return {
     roster,
     dress,
+    isPacked,
     drawCount,
     active,
     lanes,

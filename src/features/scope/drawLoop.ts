@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { PACKED } from './blips';
 import { type Frame, isUpToDate, nextFrame } from './frame';
 import type { ScopeInput, ScopeSky, ScopeView, SkyFeed } from './types';
 
@@ -62,7 +61,7 @@ export function createDrawLoop(): DrawLoop {
       const last = frames.getState();
       if (!last) return;
       const laidDeg = last.layout.upDeg;
-      const fill = last.plot.blips.length > PACKED ? 'packed' : 'open';
+      const fill = last.plot.isPacked ? 'packed' : 'open';
       const isWide = Math.abs(upDeg - laidDeg) >= WIDE_TURN_DEG[fill];
       if (!isWide && fromDeg !== laidDeg) return;
       const nowMs = skyNowMs();

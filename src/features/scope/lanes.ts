@@ -1,5 +1,5 @@
 import { type Blip, type BlipTest, isStaleAt } from './blips';
-import type { Member, Roster } from './roster';
+import { isFading, type Member, type Roster } from './roster';
 
 /** Slow blips of a packed sky, which are plotted only at some draws. */
 export interface Lane {
@@ -12,10 +12,7 @@ export interface Lane {
 
 function isRestful(member: Member): boolean {
   return (
-    member.standing === 'ordinary' &&
-    member.opacity === 1 &&
-    !member.isLeaving &&
-    !member.isOutOfView
+    member.standing === 'ordinary' && !isFading(member) && !member.isOutOfView
   );
 }
 

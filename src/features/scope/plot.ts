@@ -94,21 +94,16 @@ export function nextPlot(
     last?.focus?.icao24 === focus?.icao24;
   const observer = project(viewpoint.spot);
   return {
+    ...crowd,
     input,
     atMs: nowMs,
-    roster,
-    active: crowd.active,
-    dress: crowd.dress,
-    drawCount: crowd.drawCount,
-    lanes: crowd.lanes,
-    blips: crowd.blips,
     lens,
     glide,
     focus,
     observer,
     observerSpeed: speedOver(apartPt(observer, projectAhead(viewpoint.spot))),
     rings: ringsOf(lens, input),
-    trails: last && keepsTrails ? last.trails : trailsOf(crowd.blips, plotting),
+    trails: last && keepsTrails ? last.trails : trailsOf(crowd, plotting),
     course: focus && courseOf(focus, input, plotting),
   };
 }

@@ -1,5 +1,6 @@
 import type { LatLon } from '../../shared/geo/sphere';
-import { type Blip, PACKED, type Plotting } from './blips';
+import type { Blip, Plotting } from './blips';
+import type { Crowd } from './crowd';
 import { poseAt } from './easing';
 import { between } from './projection';
 import type { Point } from './types';
@@ -48,11 +49,10 @@ function pastPlaces(
 }
 
 export function trailsOf(
-  blips: readonly Blip[],
+  { active, isPacked }: Crowd,
   { nowMs, project }: Plotting,
 ): Trail[] {
-  return blips
-    .slice(0, blips.length > PACKED ? MOST_WHEN_PACKED : PACKED)
+  return (isPacked ? active.slice(0, MOST_WHEN_PACKED) : active)
     .filter(({ member }) => !member.isOutOfView && !member.isLeaving)
     .map((blip) => {
       const agesS = blip.isFocus ? FOCUS_TRAIL_AGES_S : TRAIL_AGES_S;

@@ -5,7 +5,7 @@ import type { Palette } from '../../../shared/design/tokens';
 import { Turning } from '../../../shared/turning';
 import type { Angle } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
-import { hangsSame, lineStyles, plateStyle } from '../drawing/caption';
+import { hasSamePlate, lineStyles, plateStyle } from '../drawing/caption';
 import type { Label } from '../labels/seating';
 
 export interface CaptionProps {
@@ -24,7 +24,7 @@ export function readsSame(a: CaptionProps, b: CaptionProps): boolean {
     a.palette === b.palette &&
     a.label.request.voice === b.label.request.voice &&
     LINES.every((line) => a.label.request[line] === b.label.request[line]) &&
-    hangsSame(a.label, b.label)
+    hasSamePlate(a.label, b.label)
   );
 }
 

@@ -51,7 +51,7 @@ export function Face({
       const { plot, layout } = frame;
       if (plot !== was?.plot) {
         layers = layersOf(plot);
-        pinAt(pin, pixelOf(plot.observer, devicePixelRatio));
+        pinAt(pin, pixelOf(plot.observer));
       }
       showLayers(layers.concat(leaderLayers(layout.labels, dial)));
       showLabels(inSteadyOrder(layout.labels));

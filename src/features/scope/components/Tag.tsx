@@ -1,13 +1,12 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { PixelRatio } from 'react-native';
 import { pixelOf } from '../drawing/caption';
 import type { Point } from '../types';
 import { Caption, type CaptionProps, readsSame } from './Caption';
 import { Pin } from './Pin';
 
 function placeOf({ label }: CaptionProps): Point {
-  return pixelOf(label.seat.middle, PixelRatio.get());
+  return pixelOf(label.seat.middle);
 }
 
 function isSame(a: CaptionProps, b: CaptionProps): boolean {

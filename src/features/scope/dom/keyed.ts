@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 /** An element that is kept in step with one item. */
 export interface Part<Item> {
   readonly element: Element;
@@ -32,10 +34,7 @@ export function keyedChildren<Item>(
 
   return (items) => {
     const keys = items.map(keyOf);
-    const isSameOrder =
-      keys.length === order.length &&
-      keys.every((key, at) => key === order[at]);
-    if (!isSameOrder) rearrange(items, keys);
+    if (!shallow(keys, order)) rearrange(items, keys);
     order = keys;
     for (const item of items) parts.get(keyOf(item))?.show(item);
   };

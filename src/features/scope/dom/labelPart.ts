@@ -2,7 +2,12 @@ import type { Palette } from '../../../shared/design/tokens';
 import { turnElement } from '../../../shared/turning/turnElement';
 import type { Turn } from '../../../shared/turning/types';
 import type { Dial } from '../dial';
-import { hangsSame, lineStyles, pixelOf, plateStyle } from '../drawing/caption';
+import {
+  hasSamePlate,
+  lineStyles,
+  pixelOf,
+  plateStyle,
+} from '../drawing/caption';
 import type { Label } from '../labels/seating';
 import type { Point } from '../types';
 import type { Part } from './keyed';
@@ -30,12 +35,11 @@ export function labelPart(
   const element = box('position:absolute', plate);
   plate.dataset.testid = `scope-label-${key}`;
 
-  const ratio = devicePixelRatio;
   let was: Label | undefined;
   let wasAt: Point | undefined;
   const show = (label: Label): void => {
     const { request } = label;
-    const at = pixelOf(label.seat.middle, ratio);
+    const at = pixelOf(label.seat.middle);
     if (at.x !== wasAt?.x || at.y !== wasAt.y) pinAt(element, at);
     if (request.title !== was?.request.title) title.textContent = request.title;
     if (request.detail !== was?.request.detail) {
@@ -46,7 +50,7 @@ export function labelPart(
       setStyle(title, styles.title);
       setStyle(detail, styles.detail);
     }
-    if (!was || !hangsSame(was, label)) setStyle(plate, plateStyle(label));
+    if (!was || !hasSamePlate(was, label)) setStyle(plate, plateStyle(label));
     was = label;
     wasAt = at;
   };

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { PixelRatio, type TextStyle, type ViewStyle } from 'react-native';
 import {
   type Hue,
   type Palette,
@@ -33,15 +33,14 @@ export function inSteadyOrder(labels: readonly Label[]): Label[] {
 }
 
 /** Text between two pixels blurs. */
-export function pixelOf({ x, y }: Point, ratio: number): Point {
+export function pixelOf({ x, y }: Point): Point {
   return {
-    x: Math.round(x * ratio) / ratio,
-    y: Math.round(y * ratio) / ratio,
+    x: PixelRatio.roundToNearestPixel(x),
+    y: PixelRatio.roundToNearestPixel(y),
   };
 }
 
-/** Whether the two have the same plate. */
-export function hangsSame(a: Label, b: Label): boolean {
+export function hasSamePlate(a: Label, b: Label): boolean {
   return (
     a.request.widthPt === b.request.widthPt &&
     a.request.heightPt === b.request.heightPt &&

@@ -1,4 +1,4 @@
-import { type Blip, PACKED } from '../blips';
+import type { Blip } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
 import { centredOn } from '../lens';
 import type { Plot } from '../plot';
@@ -81,10 +81,10 @@ function focusRingLayers(focus: Blip, { input }: Plot): Layer[] {
 
 /** Bottom to top. */
 export function layersOf(plot: Plot): Layer[] {
-  const { blips, active, lanes, focus, observer, input } = plot;
+  const { isPacked, active, lanes, focus, observer, input } = plot;
   const { dial } = input;
   const others = active.filter((blip) => blip !== focus);
-  const levels = blips.length > PACKED ? FLAT : levelsOf(others);
+  const levels = isPacked ? FLAT : levelsOf(others);
   const layers: Layer[] = [
     ...shadeLayers(plot),
     ...ringLayers(plot),

@@ -1,4 +1,4 @@
-import { isNoteworthy, PACKED } from '../blips';
+import { isNoteworthy } from '../blips';
 import { OBSERVER_DOT_PT } from '../dial';
 import type { Plot } from '../plot';
 import { polar, rotator } from '../projection';
@@ -99,6 +99,6 @@ export function floorOf(plot: Plot, upDeg: number, isTurning: boolean): Floor {
       clutter ??= gather();
       return clutter;
     },
-    isPacked: blips.length > PACKED,
+    isPacked: plot.isPacked,
   };
 }

@@ -1,3 +1,4 @@
+import { LONGEST_STEP_PT } from '../blips';
 import { rotator } from '../projection';
 import type { Point } from '../types';
 import { type Floor, HIDING_COST } from './floor';
@@ -7,8 +8,6 @@ import { fits, type Label, labelAt } from './seating';
 /** A label starts to yield this far from another, and a little nearer to a blip. */
 const MARGIN_PT = 3;
 const BLIP_MARGIN_PT = 2;
-/** In one draw, as for a blip. */
-const STEP_PT = 1.45;
 const RETURN_STEP_PT = 0.3;
 /** Any farther, and it would be on another side. */
 const FARTHEST_PT = 24;
@@ -65,7 +64,7 @@ export function yielding(label: Label, floor: Floor): Label {
   }
   const pushPt = Math.hypot(pressure.x, pressure.y);
   if (pushPt < 0.2) return label;
-  const share = Math.min(1, STEP_PT / pushPt);
+  const share = Math.min(1, LONGEST_STEP_PT / pushPt);
   const push = rotator(floor.upDeg)(pressure);
   const x = label.shift.x + push.x * share;
   const y = label.shift.y + push.y * share;
